@@ -1,0 +1,14 @@
+import { cpSync, readdirSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { projectRoot, run } from './run.mjs';
+
+const folder = process.argv[2] ?? 'dist';
+run('expo', ['export', '--platform', 'web', '--output-dir', folder]);
+
+// The same page stands at every route, so links and reloads work on a server with no rewrite rules.
+const routes = readdirSync(join(projectRoot, 'src/app'), { recursive: true })
+  .map((file) => basename(file).match(/^(?!index)([a-z-]+)\.tsx$/)?.[1])
+  .filter(Boolean);
+for (const copy of ['404.html', ...routes.map((route) => join(route, 'index.html'))]) {
+  cpSync(join(projectRoot, folder, 'index.html'), join(projectRoot, folder, copy));
+}

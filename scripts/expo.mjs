@@ -1,0 +1,3 @@
+import { run } from './run.mjs';
+
+run('expo', process.argv.slice(2));

@@ -1,0 +1,1 @@
+export { CircleTab as default } from '@/features/circle/CircleTab';

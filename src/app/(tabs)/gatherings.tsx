@@ -1,0 +1,1 @@
+export { GatheringsTab as default } from '@/features/gatherings/GatheringsTab';

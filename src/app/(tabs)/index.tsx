@@ -1,0 +1,1 @@
+export { PeopleTab as default } from '@/features/people/PeopleTab';

@@ -1,0 +1,118 @@
+import { useId, useState, type ReactNode, type Ref } from 'react';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
+import { colour, corner, size, space, typeface } from '@/theme/tokens';
+import { Announcement } from './Announcement';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+export interface FieldProps extends TextInputProps {
+  label: string;
+  error?: string | undefined;
+  /** A field with an icon is a finder: its label stands inside it. */
+  icon?: IconName;
+  /** Long text wraps, and Return still submits. */
+  wraps?: boolean;
+  ref?: Ref<TextInput> | undefined;
+}
+
+/** Names are kept as typed, and the keyboard must not offer the owner's own. */
+export const AS_TYPED = { autoCorrect: false, spellCheck: false, autoCapitalize: 'words' } as const;
+
+const isWeb = Platform.OS === 'web';
+
+export function Field({ label, error, icon, wraps = false, style, ...input }: FieldProps): ReactNode {
+  const [hasFocus, setHasFocus] = useState(false);
+  const errorId = useId();
+  // react-native-web knows neither `submitBehavior` nor Return in a field that wraps.
+  const webProps: TextInputProps = {
+    ...{ rows: 1, 'aria-invalid': Boolean(error), 'aria-describedby': error ? errorId : undefined },
+    blurOnSubmit: false,
+    onKeyPress(event) {
+      const { key, isComposing } = event.nativeEvent as KeyboardEvent;
+      if (!wraps || key !== 'Enter' || isComposing) return;
+      event.preventDefault();
+      input.onSubmitEditing?.(event as never);
+    },
+  };
+  return (
+    <View style={styles.field}>
+      {!icon && (
+        <Text aria-hidden face="chip" tone="textSoft">
+          {label}
+        </Text>
+      )}
+      <View style={[styles.well, icon && styles.finder, hasFocus && styles.focused, !!error && styles.wrong]}>
+        {icon && <Icon name={icon} size={18} tone="textQuiet" />}
+        <TextInput
+          aria-label={label}
+          autoComplete="off"
+          placeholder={icon && label}
+          placeholderTextColor={colour.textQuiet}
+          selectionColor={colour.violetDot}
+          multiline={wraps}
+          submitBehavior={input.multiline ? 'newline' : 'submit'}
+          {...(isWeb && webProps)}
+          {...input}
+          onFocus={(event) => {
+            setHasFocus(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setHasFocus(false);
+            input.onBlur?.(event);
+          }}
+          style={[styles.input, (wraps || input.multiline) && styles.growing, style]}
+        />
+      </View>
+      <Announcement id={errorId} message={error} isError />
+    </View>
+  );
+}
+
+interface FormFieldProps<Values extends FieldValues> extends FieldProps {
+  control: Control<Values>;
+  name: FieldPath<Values>;
+}
+
+export function FormField<Values extends FieldValues>({
+  control,
+  name,
+  ...rest
+}: FormFieldProps<Values>): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange } = field;
+  return (
+    <Field ref={ref} value={value} onChangeText={onChange} error={fieldState.error?.message} {...rest} />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 5 },
+  well: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: 14,
+    borderRadius: corner.field,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+    backgroundColor: colour.well,
+  },
+  finder: { backgroundColor: colour.raised, borderColor: colour.line, borderRadius: corner.card },
+  focused: { backgroundColor: colour.paper, borderColor: colour.graphite },
+  wrong: { borderColor: colour.danger },
+  input: {
+    ...typeface.input,
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.touch,
+    paddingVertical: 11,
+    color: colour.text,
+  },
+  growing: {
+    maxHeight: 140,
+    textAlignVertical: 'top',
+    ...(isWeb && ({ fieldSizing: 'content' } as TextStyle)),
+  },
+});

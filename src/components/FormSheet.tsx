@@ -1,0 +1,56 @@
+import { useState, type ReactNode } from 'react';
+import { Announcement } from './Announcement';
+import { Button, ButtonRow, type ButtonKind } from './Button';
+import { Dialog, type Question } from './Dialog';
+import { Sheet } from './Sheet';
+
+export const DISCARD_QUESTION: Question = {
+  title: 'Discard your changes?',
+  yes: 'Discard',
+  no: 'Keep editing',
+  isDestructive: true,
+};
+
+interface Props {
+  title: string;
+  submitLabel?: string;
+  submitKind?: ButtonKind;
+  onSubmit(): void;
+  onClose(): void;
+  isDirty: boolean;
+  problem: string | null;
+  /** Takes the form's place for a moment, such as a picker. */
+  detour?: { title: string; content: ReactNode; onBack(): void } | null;
+  extraButton?: ReactNode;
+  children: ReactNode;
+}
+
+/** A sheet with one main action, which asks before it loses what was typed. */
+export function FormSheet(props: Props): ReactNode {
+  const { title, submitLabel = 'Save', submitKind = 'main', onSubmit, onClose, isDirty, detour } = props;
+  const [isAsking, setIsAsking] = useState(false);
+  return (
+    <Sheet
+      title={detour?.title ?? title}
+      onBack={detour?.onBack}
+      onClose={isDirty ? () => setIsAsking(true) : onClose}
+      asksToClose={isDirty}
+      footer={
+        !detour && (
+          <>
+            <Announcement message={props.problem} isError />
+            <ButtonRow>
+              {props.extraButton}
+              <Button label={submitLabel} kind={submitKind} onPress={onSubmit} />
+            </ButtonRow>
+          </>
+        )
+      }
+    >
+      {detour?.content ?? props.children}
+      {isAsking && (
+        <Dialog question={DISCARD_QUESTION} onAnswer={(isYes) => (isYes ? onClose() : setIsAsking(false))} />
+      )}
+    </Sheet>
+  );
+}

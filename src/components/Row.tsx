@@ -1,0 +1,107 @@
+import { Children, isValidElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colour, space } from '@/theme/tokens';
+import { CardSlice } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface RowProps {
+  title: string;
+  /** The title is the user's own writing, shown whole and in a lighter face. */
+  isProse?: boolean;
+  subtitle?: string | null | undefined;
+  /** Replaces the spoken title and subtitle. */
+  spokenAs?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** A third line. */
+  children?: ReactNode;
+  /** A control of its own, beside the row's. */
+  accessory?: ReactNode;
+  isSelected?: boolean | undefined;
+  onPress?: (() => void) | undefined;
+}
+
+export function IconTile({ name }: { name: IconName }): ReactNode {
+  return (
+    <View style={styles.tile}>
+      <Icon name={name} tone="textSoft" />
+    </View>
+  );
+}
+
+export function Row(props: RowProps): ReactNode {
+  const { title, isProse, subtitle, spokenAs, icon, leading, children, accessory, isSelected, onPress } =
+    props;
+  const content = (
+    <>
+      {icon ? <IconTile name={icon} /> : leading}
+      <View style={styles.words}>
+        <Text face={isProse ? 'body' : 'cardTitle'} numberOfLines={isProse ? 0 : 3}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text face={isProse ? 'caption' : 'body'} tone="textSoft" numberOfLines={leading ? 2 : 0}>
+            {subtitle}
+          </Text>
+        )}
+        {children}
+      </View>
+      {onPress && !accessory && <Icon name="chevron-forward" size={16} tone="textQuiet" />}
+    </>
+  );
+  return (
+    <View style={[styles.row, isSelected && styles.selected]}>
+      {onPress ? (
+        <Touchable aria-label={spokenAs} onPress={onPress} style={styles.body} pressedStyle={styles.pressed}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.body}>{content}</View>
+      )}
+      {accessory && <View style={styles.accessory}>{accessory}</View>}
+    </View>
+  );
+}
+
+/** A few rows in one card. A list that can grow long belongs in a `ListPage`. */
+export function RowGroup({ children }: { children: ReactNode }): ReactNode {
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <View>
+      {rows.map((row, index) => (
+        <CardSlice key={row.key} index={index} count={rows.length}>
+          {row}
+        </CardSlice>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  selected: { backgroundColor: colour.raised },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: 54,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  pressed: { backgroundColor: colour.pressed },
+  words: { flex: 1, gap: 1 },
+  accessory: { paddingRight: space.md },
+  tile: {
+    width: 42,
+    height: 42,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 14,
+    borderWidth: 1,
+    borderColor: colour.edge,
+    backgroundColor: colour.card,
+  },
+});

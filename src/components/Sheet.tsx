@@ -1,0 +1,143 @@
+import { useEffect, type ReactNode } from 'react';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import { colour, corner, shadow, size, space } from '@/theme/tokens';
+import { Announcement } from './Announcement';
+import { RoundButton } from './Button';
+import { KeyboardSpace } from './KeyboardSpace';
+import { Overlay, Scrim } from './Overlay';
+import { Text } from './Text';
+
+export interface SheetProps {
+  title: string;
+  /** A line of news under the title. */
+  news?: string | null;
+  action?: ReactNode;
+  onBack?: (() => void) | undefined;
+  onClose(): void;
+  /** Closing raises a question, so a swipe leaves the sheet in place. */
+  asksToClose?: boolean;
+  /** The sheet is a route's whole screen, which on a phone is modal already. */
+  isRoute?: boolean;
+  /** Stays in view above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+const RISE = 48;
+const DISMISS_DISTANCE = 90;
+const DISMISS_SPEED = 900;
+const OFF_SCREEN = 700;
+const SETTLE = { duration: 220, dampingRatio: 1 };
+
+function Panel({
+  title,
+  news,
+  action,
+  onBack,
+  onClose,
+  asksToClose,
+  footer,
+  children,
+}: SheetProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const offset = useSharedValue(RISE);
+  useEffect(() => offset.set(withSpring(0, SETTLE)), [offset]);
+  const position = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+  const drag = Gesture.Pan()
+    .activeOffsetY(8)
+    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY, velocityY }) => {
+      const isDismissed = translationY > DISMISS_DISTANCE || velocityY > DISMISS_SPEED;
+      if (isDismissed && !asksToClose) {
+        offset.set(withTiming(OFF_SCREEN, { duration: 160 }, () => scheduleOnRN(onClose)));
+        return;
+      }
+      offset.set(withSpring(0, SETTLE));
+      if (isDismissed) scheduleOnRN(onClose);
+    });
+
+  return (
+    <View style={[styles.stage, { paddingTop: insets.top + space.sm }]}>
+      <Animated.View
+        accessibilityViewIsModal
+        onAccessibilityEscape={onClose}
+        style={[styles.panel, { paddingBottom: Math.max(insets.bottom, space.md) }, position]}
+      >
+        <GestureDetector gesture={drag}>
+          <View collapsable={false} style={styles.top}>
+            <View style={styles.grip} />
+            <View style={styles.header}>
+              {onBack && <RoundButton label="Back" icon="chevron-back" onPress={onBack} />}
+              <View style={styles.heading}>
+                <Text
+                  role="heading"
+                  aria-level={2}
+                  face="heading"
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={1.4}
+                >
+                  {title}
+                </Text>
+                <Announcement message={news} numberOfLines={2} />
+              </View>
+              {action}
+              <RoundButton label="Close" icon="close" onPress={onClose} />
+            </View>
+          </View>
+        </GestureDetector>
+        <ScrollView
+          keyboardShouldPersistTaps="always"
+          style={styles.scroll}
+          contentContainerStyle={styles.body}
+        >
+          {children}
+        </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </Animated.View>
+    </View>
+  );
+}
+
+export function Sheet(props: SheetProps): ReactNode {
+  const { title, onBack, onClose, isRoute } = props;
+  const layers = (
+    <GestureHandlerRootView>
+      <KeyboardSpace>
+        <Panel {...props} />
+        <Scrim onPress={onClose} />
+      </KeyboardSpace>
+    </GestureHandlerRootView>
+  );
+  // In a browser it is the overlay that keeps the focus inside and answers Escape.
+  if (isRoute && Platform.OS !== 'web') return layers;
+  return (
+    <Overlay label={title} onDismiss={onBack ?? onClose}>
+      {layers}
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', zIndex: 1, pointerEvents: 'box-none' },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: size.sheet,
+    borderTopLeftRadius: corner.panel,
+    borderTopRightRadius: corner.panel,
+    backgroundColor: colour.sheet,
+    boxShadow: shadow.floating,
+  },
+  top: { paddingHorizontal: space.margin, paddingTop: 6, paddingBottom: space.xs },
+  grip: { alignSelf: 'center', width: 36, height: 4, borderRadius: 2, backgroundColor: colour.line },
+  header: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: 52 },
+  heading: { flex: 1 },
+  scroll: { flexGrow: 0 },
+  body: { gap: 10, paddingHorizontal: space.margin, paddingVertical: space.xs },
+  footer: { gap: space.sm, paddingHorizontal: space.margin, paddingTop: space.sm },
+});

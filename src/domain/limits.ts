@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import { Refusal } from './refusal';
+import { countCodePoints, hasVisibleText, tidyBody, tidyLine } from './text';
+
+/** In Unicode code points. */
+export const LIMITS = {
+  name: 100,
+  detail: 500,
+  note: 20_000,
+  tag: 40,
+  gift: 200,
+  stuck: 1_000,
+  gathering: 80,
+  place: 80,
+  phone: 40,
+  email: 254,
+  search: 200,
+  link: 10_000,
+} as const;
+
+export type TextRule = z.ZodType<string, string>;
+
+function limited(subject: string, limit: number, tidy: (text: string) => string = tidyLine): z.ZodString {
+  const show = (count: number): string => count.toLocaleString('en');
+  return z
+    .string()
+    .overwrite(tidy)
+    .refine((text) => countCodePoints(text) <= limit, {
+      error: ({ input }) =>
+        `${subject} can have up to ${show(limit)} characters. This has ${show(countCodePoints(String(input)))}.`,
+    });
+}
+
+export const personName = limited('A name', LIMITS.name).refine(hasVisibleText, 'Enter a name.');
+const optionalDetail = limited('A detail', LIMITS.detail);
+export const detailText = optionalDetail.refine(hasVisibleText, 'Enter a detail.');
+export const noteBody = limited('A note', LIMITS.note, tidyBody);
+export const tagLabel = limited('A tag', LIMITS.tag).refine(hasVisibleText, 'Enter something you share.');
+export const giftText = limited('A gift idea', LIMITS.gift).refine(hasVisibleText, 'Enter a gift idea.');
+export const stuckText = limited('What stuck', LIMITS.stuck, (text) => tidyBody(text).trim());
+export const gatheringName = limited('A gathering name', LIMITS.gathering).refine(
+  hasVisibleText,
+  'Enter a name for the gathering.',
+);
+export const placeName = limited('A place name', LIMITS.place).refine(
+  hasVisibleText,
+  'Enter a name for the place.',
+);
+export const searchText = limited('A search', LIMITS.search);
+export const optionalPhone = limited('A phone number', LIMITS.phone).refine(
+  (text) => text === '' || /\p{Nd}/u.test(text),
+  'A phone number needs digits.',
+);
+const optionalEmail = limited('An email address', LIMITS.email).refine(
+  (text) => text === '' || z.regexes.unicodeEmail.test(text),
+  'Enter an address like name@example.com.',
+);
+
+export const captureForm = z.object({ name: personName, detail: optionalDetail });
+export const cardForm = z.object({
+  name: limited('A name', LIMITS.name),
+  phone: optionalPhone,
+  email: optionalEmail,
+});
+
+/** The message for the first rule that the value breaks. */
+export function problemWith(rule: z.ZodType, value: unknown): string | undefined {
+  return rule.safeParse(value).error?.issues[0]?.message;
+}
+
+/** The tidied value. Throws the message that the form would have shown. */
+export function accept<Output>(rule: z.ZodType<Output>, value: unknown): Output {
+  const result = rule.safeParse(value);
+  if (!result.success) throw new Refusal(result.error.issues[0]?.message);
+  return result.data;
+}

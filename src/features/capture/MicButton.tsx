@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
+import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
+import { colour, corner, shadow, size } from '@/theme/tokens';
+
+/** Each bar's share of the level. */
+const BARS = [0.5, 0.85, 1, 0.6];
+const QUIET = 6;
+const RANGE = 22;
+
+function Bar({ level, share }: { level: SharedValue<number>; share: number }): ReactNode {
+  const height = useAnimatedStyle(() => ({
+    height: withTiming(QUIET + RANGE * share * level.get(), { duration: 100 }),
+  }));
+  return <Animated.View testID="level-bar" style={[styles.bar, height]} />;
+}
+
+interface Props {
+  isListening: boolean;
+  level: SharedValue<number>;
+  onPress(): void;
+}
+
+export function MicButton({ isListening, level, onPress }: Props): ReactNode {
+  return (
+    <Touchable
+      aria-label="Dictate"
+      isOn={isListening}
+      onPress={onPress}
+      style={[styles.mic, isListening && styles.listening]}
+    >
+      {isListening ? (
+        BARS.map((share) => <Bar key={share} level={level} share={share} />)
+      ) : (
+        <Icon name="mic-outline" size={24} />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  mic: {
+    width: size.button + 4,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 3,
+    borderRadius: corner.panel,
+    backgroundColor: colour.lilac,
+    boxShadow: shadow.control,
+  },
+  listening: { backgroundColor: colour.graphite },
+  bar: { width: 4, borderRadius: 2, backgroundColor: colour.onGraphite },
+});

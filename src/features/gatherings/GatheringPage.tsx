@@ -1,0 +1,90 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { Button, ButtonRow } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Chip, Chips } from '@/components/Chip';
+import { InnerHeader } from '@/components/Header';
+import { Found } from '@/components/Page';
+import { usePane } from '@/components/pane';
+import { Text } from '@/components/Text';
+import { TextSheet } from '@/components/TextSheet';
+import { useDeletion } from '@/components/useDeletion';
+import { isLingering, showGatheringDates } from '@/domain/gatherings';
+import { gatheringName } from '@/domain/limits';
+import { Roster } from '@/features/people/Roster';
+import { useNotebook } from '@/state/NotebookProvider';
+import { useFromClock } from '@/state/useClock';
+import { useLive, usePaging } from '@/state/useLive';
+import type { CountedGathering } from '@/storage/gatherings';
+import { practise, useEndGathering } from './useEndGathering';
+
+function Summary({ gathering }: { gathering: CountedGathering }): ReactNode {
+  const { id, name, placeId, placeName, endedAt } = gathering;
+  const notebook = useNotebook();
+  const confirmDeletion = useDeletion();
+  const end = useEndGathering();
+  const { leave } = usePane();
+  const lingers = useFromClock((now) => isLingering(gathering, now));
+  const [isRenaming, setIsRenaming] = useState(false);
+  const remove = (): Promise<void> =>
+    confirmDeletion(`Delete ${name}?`, 'The people you met there stay in your notebook.', () =>
+      notebook.deleteGathering(id).then(leave),
+    );
+  return (
+    <Card>
+      <Text face="cardTitle">{lingers ? `Still at ${name}?` : showGatheringDates(gathering)}</Text>
+      <Chips>
+        {placeName !== null && (
+          <Chip
+            icon="location-outline"
+            label={placeName}
+            onPress={() => router.push(`/place?id=${placeId}`)}
+          />
+        )}
+        <Chip icon="create-outline" label="Rename" onPress={() => setIsRenaming(true)} />
+        <Chip icon="trash-outline" label="Delete" aria-label="Delete gathering" onPress={remove} />
+      </Chips>
+      <ButtonRow>
+        <Button label="Practise names" onPress={() => practise(id)} />
+        {endedAt === null && <Button label="End gathering" onPress={() => end(gathering)} />}
+      </ButtonRow>
+      {isRenaming && (
+        <TextSheet
+          title="Rename gathering"
+          label="Gathering name"
+          rule={gatheringName}
+          initial={name}
+          onSave={(typed) => notebook.renameGathering(id, typed)}
+          onClose={() => setIsRenaming(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function GatheringPage({ id }: { id: string }): ReactNode {
+  const notebook = useNotebook();
+  const paging = usePaging();
+  const live = useLive('getGathering', id);
+  const guests = useLive('listGuests', id, paging.limit);
+  return (
+    <Found live={live} what="gathering">
+      {(gathering) => (
+        <Roster
+          people={guests}
+          paging={paging}
+          count={gathering.peopleCount}
+          preset={{ gatheringId: id }}
+          onAdd={(personId) => notebook.addToGathering(personId, id)}
+          onRemove={(person) => notebook.removeFromGathering(person.id, id)}
+        >
+          <InnerHeader
+            label={gathering.endedAt === null ? 'Happening now' : 'Gathering'}
+            title={gathering.name}
+          />
+          <Summary gathering={gathering} />
+        </Roster>
+      )}
+    </Found>
+  );
+}

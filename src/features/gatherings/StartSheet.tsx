@@ -1,0 +1,94 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { Chip, Chips, RemovableChip } from '@/components/Chip';
+import { Dialog } from '@/components/Dialog';
+import { FormField } from '@/components/Field';
+import { FormSheet } from '@/components/FormSheet';
+import { gatheringName } from '@/domain/limits';
+import { MIN_PLAYERS } from '@/domain/memoryGame';
+import type { Named } from '@/domain/model';
+import { PlacePicker } from '@/features/places/PlacePicker';
+import { useNotebook } from '@/state/NotebookProvider';
+import { useShowToast } from '@/state/toasts';
+import { useLive } from '@/state/useLive';
+import { useSubmit } from '@/state/useSubmit';
+import type { CountedGathering } from '@/storage/gatherings';
+import { practise } from './useEndGathering';
+
+const resolver = zodResolver(z.object({ name: gatheringName }));
+
+export function StartSheet({ onClose }: { onClose(): void }): ReactNode {
+  const notebook = useNotebook();
+  const showToast = useShowToast();
+  const active = useLive('getActiveGathering').data;
+  const { control, handleSubmit, getValues, formState } = useForm({ defaultValues: { name: '' }, resolver });
+  const { submit, problem } = useSubmit();
+  const [place, setPlace] = useState<Named | null>(null);
+  const [step, setStep] = useState<'form' | 'place' | 'endFirst'>('form');
+
+  const start = (ending: CountedGathering | null): Promise<void> =>
+    submit(async () => {
+      await notebook.startGathering({
+        ...getValues(),
+        placeId: place?.id ?? null,
+        endingId: ending?.id ?? null,
+      });
+      onClose();
+      if (!ending || ending.peopleCount < MIN_PLAYERS) return;
+      const action = { label: 'Practise names', onPress: () => practise(ending.id) };
+      showToast({ message: `${ending.name} has ended`, action });
+    });
+  const startOrAsk = handleSubmit(() => (active ? setStep('endFirst') : start(null)));
+
+  const picker = (
+    <PlacePicker
+      onPick={(picked) => {
+        setPlace(picked);
+        setStep('form');
+      }}
+    />
+  );
+  return (
+    <FormSheet
+      title="New gathering"
+      submitLabel="Start"
+      onSubmit={startOrAsk}
+      onClose={onClose}
+      isDirty={formState.isDirty}
+      problem={problem}
+      detour={
+        step === 'place' ? { title: 'Choose place', content: picker, onBack: () => setStep('form') } : null
+      }
+    >
+      <FormField
+        control={control}
+        name="name"
+        label="Gathering name"
+        placeholder="A wedding, a class, a trip"
+        autoFocus
+        onSubmitEditing={() => startOrAsk()}
+      />
+      <Chips>
+        {place && (
+          <RemovableChip icon="location-outline" label={place.name} onRemove={() => setPlace(null)} />
+        )}
+        <Chip icon="add" label="Choose place" onPress={() => setStep('place')} />
+      </Chips>
+      {step === 'endFirst' && active && (
+        <Dialog
+          question={{
+            title: `End ${active.name} first?`,
+            body: 'Only one gathering can be active at a time.',
+            yes: 'End it and start',
+          }}
+          onAnswer={(isYes) => {
+            setStep('form');
+            if (isYes) void start(active);
+          }}
+        />
+      )}
+    </FormSheet>
+  );
+}

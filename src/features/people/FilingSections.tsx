@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { RoundButton } from '@/components/Button';
+import { useAsk } from '@/components/Dialog';
+import { Row, RowGroup } from '@/components/Row';
+import { Section } from '@/components/Section';
+import { Sheet } from '@/components/Sheet';
+import type { Named } from '@/domain/model';
+import { PlacePicker } from '@/features/places/PlacePicker';
+import { useNotebook } from '@/state/NotebookProvider';
+import { useAttempt } from '@/state/toasts';
+import type { Profile } from '@/storage/people';
+
+/** The places and gatherings that a person is filed under, and the means to correct them. */
+export function FilingSections({ person }: { person: Profile }): ReactNode {
+  const notebook = useNotebook();
+  const attempt = useAttempt();
+  const ask = useAsk();
+  const [isPicking, setIsPicking] = useState(false);
+  const stopPicking = (): void => setIsPicking(false);
+
+  function renderLink(kind: 'place' | 'gathering', { id, name }: Named): ReactNode {
+    const unlink = kind === 'place' ? notebook.removeFromPlace : notebook.removeFromGathering;
+    const remove = async (): Promise<void> => {
+      const question = { title: `Take ${person.name} out of ${name}?`, yes: 'Take out' };
+      if (await ask(question)) await attempt(() => unlink(person.id, id));
+    };
+    return (
+      <Row
+        key={id}
+        icon={kind === 'place' ? 'location-outline' : 'sparkles-outline'}
+        title={name}
+        onPress={() => router.push(`/${kind}?id=${id}`)}
+        accessory={<RoundButton label={`Remove from ${name}`} icon="close" kind="bare" onPress={remove} />}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Section label="Places" onAdd={{ label: 'Add place', onPress: () => setIsPicking(true) }}>
+        <RowGroup>{person.places.map((place) => renderLink('place', place))}</RowGroup>
+      </Section>
+      {person.gatherings.length > 0 && (
+        <Section label="Gatherings">
+          <RowGroup>{person.gatherings.map((gathering) => renderLink('gathering', gathering))}</RowGroup>
+        </Section>
+      )}
+      {isPicking && (
+        <Sheet title="Choose place" onClose={stopPicking}>
+          <PlacePicker onPick={({ id }) => notebook.addToPlace(person.id, id).then(stopPicking)} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { Avatar } from '@/components/Avatar';
+import { Row, type RowProps } from '@/components/Row';
+import { Text } from '@/components/Text';
+import type { PersonSummary } from '@/domain/model';
+import { photoFiles } from '@/services/photoFiles';
+
+interface AvatarProps {
+  person: Pick<PersonSummary, 'name' | 'photoUri'>;
+  size?: number;
+}
+
+function PhotoAvatar({
+  photo,
+  ...avatar
+}: {
+  photo: string;
+  name: string;
+  size: number | undefined;
+}): ReactNode {
+  const { data } = useQuery({ queryKey: ['photo', photo], queryFn: () => photoFiles.uriOf(photo) });
+  return <Avatar {...avatar} uri={data} />;
+}
+
+export function PersonAvatar({ person: { name, photoUri }, size }: AvatarProps): ReactNode {
+  return photoUri ? (
+    <PhotoAvatar photo={photoUri} name={name} size={size} />
+  ) : (
+    <Avatar name={name} size={size} />
+  );
+}
+
+interface Props extends Pick<RowProps, 'onPress' | 'isSelected'> {
+  person: PersonSummary;
+  remark?: string | null | undefined;
+}
+
+export function PersonRow({ person, remark, ...row }: Props): ReactNode {
+  return (
+    <Row {...row} title={person.name} subtitle={person.detail} leading={<PersonAvatar person={person} />}>
+      {!!remark && (
+        <Text face="caption" tone="textSoft">
+          {remark}
+        </Text>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,67 @@
+import { GolosText_400Regular } from '@expo-google-fonts/golos-text/400Regular';
+import { GolosText_500Medium } from '@expo-google-fonts/golos-text/500Medium';
+import { GolosText_600SemiBold } from '@expo-google-fonts/golos-text/600SemiBold';
+import { useFonts } from 'expo-font';
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { DialogProvider } from '@/components/Dialog';
+import { ICON_FONT } from '@/components/Icon';
+import { ToastHost } from '@/components/ToastHost';
+import { Wash } from '@/components/Wash';
+import { NotebookProvider } from '@/state/NotebookProvider';
+import { ToastProvider } from '@/state/toasts';
+import { useOpenNotebook } from '@/state/useOpenNotebook';
+import { Background } from './Background';
+import { CannotOpen, OpenElsewhere } from './Trouble';
+
+const FONTS = { GolosText_400Regular, GolosText_500Medium, GolosText_600SemiBold, ...ICON_FONT };
+const SEE_THROUGH = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: 'transparent' } };
+
+function Screens(): ReactNode {
+  return (
+    <ThemeProvider value={SEE_THROUGH}>
+      {/* Screens share one wash, so they fade: sliding would show one through the other. */}
+      <Stack
+        screenOptions={{
+          headerShown: false,
+          animation: 'fade',
+          animationDuration: 140,
+          animationMatchesGesture: true,
+        }}
+      >
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen
+          name="capture"
+          options={{ presentation: 'containedTransparentModal', animation: 'none' }}
+        />
+      </Stack>
+    </ThemeProvider>
+  );
+}
+
+export function AppRoot(): ReactNode {
+  const [hasFonts, fontError] = useFonts(FONTS);
+  const opening = useOpenNotebook();
+  const canDraw = hasFonts || fontError !== null;
+  return (
+    <GestureHandlerRootView>
+      <StatusBar style="dark" />
+      <Wash />
+      {canDraw && opening.status === 'waiting' && <OpenElsewhere />}
+      {canDraw && opening.status === 'failed' && <CannotOpen error={opening.error} onRetry={opening.retry} />}
+      {canDraw && opening.status === 'open' && (
+        <NotebookProvider notebook={opening.notebook}>
+          <ToastProvider>
+            <DialogProvider>
+              <Screens />
+              <Background />
+              <ToastHost />
+            </DialogProvider>
+          </ToastProvider>
+        </NotebookProvider>
+      )}
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { Dock } from '@/components/Dock';
+import { PaneContext, WHOLE_SCREEN } from '@/components/pane';
+
+const TABS = [
+  { name: 'index', label: 'People', icon: 'people-outline' },
+  { name: 'circle', label: 'Circle', icon: 'heart-outline' },
+  { name: 'gatherings', label: 'Gatherings', icon: 'sparkles-outline' },
+  { name: 'places', label: 'Places', icon: 'location-outline' },
+] as const;
+
+const UNDER_DOCK = { ...WHOLE_SCREEN, hasDock: true };
+
+function renderDock({ state, navigation }: BottomTabBarProps): ReactNode {
+  const tabs = TABS.map((tab) => ({
+    ...tab,
+    isSelected: state.routes[state.index]?.name === tab.name,
+    onPress: () => navigation.navigate(tab.name),
+  }));
+  return <Dock tabs={tabs} actionLabel="Add person" onAction={() => router.navigate('/capture')} />;
+}
+
+export function MainTabs(): ReactNode {
+  return (
+    <PaneContext value={UNDER_DOCK}>
+      <Tabs
+        tabBar={renderDock}
+        screenOptions={({ navigation, route }) => {
+          const { routes, index } = navigation.getState();
+          // A browser stacks the other tabs behind this one, where they would show through.
+          return {
+            headerShown: false,
+            sceneStyle: { display: routes[index]?.key === route.key ? 'flex' : 'none' },
+          };
+        }}
+      >
+        {TABS.map(({ name }) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+      </Tabs>
+    </PaneContext>
+  );
+}

@@ -1,0 +1,58 @@
+import { router, type ErrorBoundaryProps } from 'expo-router';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/Button';
+import { InnerHeader } from '@/components/Header';
+import { Notice } from '@/components/Notice';
+import { Page } from '@/components/Page';
+import { Refusal } from '@/domain/refusal';
+
+export function OpenElsewhere(): ReactNode {
+  return (
+    <Page>
+      <Notice
+        icon="copy-outline"
+        title="Your notebook is open in another tab."
+        body="Use it there, or close that tab and it will open here."
+      />
+    </Page>
+  );
+}
+
+export function CannotOpen({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
+  const cause =
+    error instanceof Refusal
+      ? error.message
+      : `The database said: ${String(error).replace(/^(Error: )+/, '')}.`;
+  return (
+    <Page>
+      <Notice
+        icon="alert-circle-outline"
+        title="Your notebook couldn’t be opened."
+        body={`${cause} Nothing in it has been changed.`}
+      >
+        <Button label="Retry" kind="main" onPress={onRetry} />
+      </Notice>
+    </Page>
+  );
+}
+
+export function Crashed({ retry }: ErrorBoundaryProps): ReactNode {
+  return (
+    <Page>
+      <Notice icon="alert-circle-outline" title="Something went wrong." body="Everything you saved is safe.">
+        <Button label="Retry" kind="main" onPress={retry} />
+      </Notice>
+    </Page>
+  );
+}
+
+export function NoSuchPage(): ReactNode {
+  return (
+    <Page>
+      <InnerHeader label="Link" title="Not here" />
+      <Notice icon="help-circle-outline" title="That link leads to no page.">
+        <Button label="Return to the notebook" kind="main" onPress={() => router.dismissTo('/')} />
+      </Notice>
+    </Page>
+  );
+}

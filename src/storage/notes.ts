@@ -1,0 +1,40 @@
+import { accept, noteBody } from '@/domain/limits';
+import type { Note } from '@/domain/model';
+import { fold } from '@/domain/text';
+import type { Sql } from './database';
+import { mustFind } from './fragments';
+import { markChanged } from './searchIndex';
+
+export interface OwnedNote extends Note {
+  personName: string;
+}
+
+export const OWNED_NOTE = 'note.id, personId, body, note.createdAt, person.name AS personName';
+
+export function getNote(sql: Sql, id: string): Promise<OwnedNote | null> {
+  return sql.first(
+    `SELECT ${OWNED_NOTE} FROM note JOIN person ON person.id = personId WHERE note.id = ?`,
+    id,
+  );
+}
+
+/** Creates the note at its first save, so that a page left blank leaves nothing behind. */
+export async function saveNote(sql: Sql, personId: string, id: string, typed: string): Promise<void> {
+  const body = accept(noteBody, typed);
+  await markChanged(sql, personId);
+  const { seq } = await mustFind<{ seq: number }>(
+    sql,
+    'note',
+    `INSERT INTO note (id, personId, body, createdAt, updatedAt) VALUES (?1, ?2, ?3, ?4, ?4)
+     ON CONFLICT (id) DO UPDATE SET body = ?3, updatedAt = ?4 RETURNING seq`,
+    id,
+    personId,
+    body,
+    sql.now,
+  );
+  await sql.run('INSERT OR REPLACE INTO noteSearch VALUES (?, ?)', seq, fold(body));
+}
+
+export async function deleteNote(sql: Sql, id: string): Promise<void> {
+  await sql.run('DELETE FROM note WHERE id = ?', id);
+}

@@ -1,0 +1,125 @@
+import { dayOf } from '@/domain/calendar';
+import { accept } from '@/domain/limits';
+import type { Connect, Detail, GiftIdea, Named, Note, Person, PersonSummary } from '@/domain/model';
+import { personForm, typedBirthday, typedNumber, type PersonForm } from '@/domain/personForm';
+import { uniqueKey } from '@/domain/text';
+import { setInCircle } from './circle';
+import type { Sql } from './database';
+import { linkToPlace } from './filing';
+import { PERSON_SUMMARY } from './fragments';
+import { markChanged } from './searchIndex';
+
+export interface Profile extends Person {
+  details: Detail[];
+  /** Each body is only the note's opening. */
+  notes: Note[];
+  tags: string[];
+  gifts: GiftIdea[];
+  connects: Connect[];
+  places: Named[];
+  gatherings: Named[];
+}
+
+const NOTE_OPENING = 200;
+
+/** Newest first. */
+export function listPeople(sql: Sql, limit: number): Promise<PersonSummary[]> {
+  return sql.all(`SELECT ${PERSON_SUMMARY} FROM person ORDER BY seq DESC LIMIT ?`, limit);
+}
+
+export async function getProfile(sql: Sql, id: string): Promise<Profile | null> {
+  const person = await sql.first<Person>('SELECT * FROM person WHERE id = ?', id);
+  if (!person) return null;
+  const theirs = <Row>(columns: string, from: string, order: string): Promise<Row[]> =>
+    sql.all(`SELECT ${columns} FROM ${from} WHERE personId = ? ORDER BY ${order}`, id);
+  const tags = await theirs<{ label: string }>(
+    'label',
+    'personTag JOIN tag ON id = tagId',
+    'personTag.rowid',
+  );
+  const gifts = await theirs<GiftIdea>('id, text, done', 'giftIdea', 'rowid');
+  return {
+    ...person,
+    inCircle: Boolean(person.inCircle),
+    tags: tags.map(({ label }) => label),
+    gifts: gifts.map((gift) => ({ ...gift, done: Boolean(gift.done) })),
+    details: await theirs('id, text', 'detail', 'rowid'),
+    notes: await theirs(
+      `id, personId, createdAt, substr(body, 1, ${NOTE_OPENING}) AS body`,
+      'note',
+      'seq DESC',
+    ),
+    connects: await theirs('id, type, occurredOn, stuck', 'connect', 'occurredOn DESC, rowid DESC'),
+    places: await theirs(
+      'id, name',
+      'personPlace JOIN place ON id = placeId',
+      'metCount DESC, lastMetAt DESC',
+    ),
+    gatherings: await theirs(
+      'id, name',
+      'gatheringPerson JOIN gathering ON id = gatheringId',
+      'startedAt DESC',
+    ),
+  };
+}
+
+async function setTags(sql: Sql, personId: string, labels: string[]): Promise<void> {
+  await sql.run('DELETE FROM personTag WHERE personId = ?', personId);
+  for (const label of labels) {
+    const key = uniqueKey(label);
+    await sql.run('INSERT INTO tag VALUES (?, ?, ?) ON CONFLICT DO NOTHING', sql.newId(), label, key);
+    const link = 'INSERT INTO personTag SELECT ?, id FROM tag WHERE uniqueKey = ? ON CONFLICT DO NOTHING';
+    await sql.run(link, personId, key);
+  }
+}
+
+async function setPlaces(sql: Sql, personId: string, placeIds: string[]): Promise<void> {
+  await sql.run(
+    'DELETE FROM personPlace WHERE personId = ? AND placeId NOT IN (SELECT value FROM json_each(?))',
+    personId,
+    JSON.stringify(placeIds),
+  );
+  for (const placeId of placeIds) await linkToPlace(sql, personId, placeId);
+}
+
+export async function editPerson(
+  sql: Sql,
+  id: string,
+  typed: PersonForm,
+  photo: string | null,
+): Promise<void> {
+  const form = accept(personForm(dayOf(sql.now)), typed);
+  const { birthdayMonth, birthdayDay, birthdayYear } = typedBirthday(form);
+  await setInCircle(sql, id, form.inCircle, typedNumber(form.rhythmDays));
+  await sql.run(
+    `UPDATE person SET name = ?, phone = ?, birthdayMonth = ?, birthdayDay = ?, birthdayYear = ?, photoUri = ?
+     WHERE id = ?`,
+    form.name,
+    form.phone || null,
+    birthdayMonth,
+    birthdayDay,
+    birthdayYear,
+    photo,
+    id,
+  );
+  await setTags(sql, id, form.tags);
+  await setPlaces(
+    sql,
+    id,
+    form.places.map((place) => place.id),
+  );
+  await markChanged(sql, id);
+}
+
+export async function setContactId(sql: Sql, id: string, contactId: string): Promise<void> {
+  await sql.run('UPDATE person SET contactId = ? WHERE id = ?', contactId, id);
+}
+
+export async function deletePerson(sql: Sql, id: string): Promise<void> {
+  await sql.run('DELETE FROM person WHERE id = ?', id);
+}
+
+export async function listPhotoNames(sql: Sql): Promise<string[]> {
+  const rows = await sql.all<{ photoUri: string }>('SELECT photoUri FROM person WHERE photoUri IS NOT NULL');
+  return rows.map(({ photoUri }) => photoUri);
+}
