@@ -10,7 +10,6 @@ module.exports = {
       ...shared,
       displayName: 'rules',
       testMatch: ['<rootDir>/tests/{domain,storage,native}/*.test.ts'],
-      transform: { '\\.ts$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
     },
     {
       ...shared,

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { colour } from '@/theme/tokens';
@@ -37,8 +37,12 @@ interface Props {
 
 /** A shortcut only: whatever uses it also offers a button that needs no gesture. */
 export function SwipeToDelete({ label = 'Delete', onDelete, children }: Props): ReactNode {
+  // Otherwise letting go of a mouse drag would click the row.
+  const [isSwiped, setIsSwiped] = useState(false);
   return (
     <Swipeable
+      onSwipeableOpenStartDrag={() => setIsSwiped(true)}
+      onSwipeableWillClose={() => setIsSwiped(false)}
       overshootRight={false}
       renderRightActions={(_progress, dragged, { close }) => (
         <Action
@@ -51,11 +55,12 @@ export function SwipeToDelete({ label = 'Delete', onDelete, children }: Props): 
         />
       )}
     >
-      {children}
+      <View style={isSwiped && styles.untouchable}>{children}</View>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
+  untouchable: { pointerEvents: 'none' },
   action: { flex: 1, width: ACTION_WIDTH, justifyContent: 'center', backgroundColor: colour.dangerWash },
 });

@@ -4,7 +4,7 @@ import type { Reads } from '@/storage/notebook';
 import { LIVE_KEY, useNotebook } from './NotebookProvider';
 
 // The default waits for a timer, which costs a frame on every read.
-notifyManager.setScheduler(queueMicrotask);
+notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
 export type Live<Data> = UseQueryResult<Data>;
 type Answer<Name extends keyof Reads> = Awaited<ReturnType<Reads[Name]>>;

@@ -89,6 +89,7 @@ export function useCapture(
   /** The capture as it stands, or null after pointing at what is wrong with it. */
   async function check(): Promise<Capture | null> {
     release();
+    setProblem(null);
     if (!(await draft.form.trigger())) {
       focus(draft.form.getFieldState('name').invalid ? 'name' : 'detail');
       return null;

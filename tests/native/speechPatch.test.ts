@@ -1,0 +1,18 @@
+import { readFileSync } from 'node:fs';
+
+const source = (path) => readFileSync(`node_modules/expo-speech-recognition/${path}`, 'utf8');
+
+test('iOS fails instead of sending audio away when there is no on-device model', () => {
+  const swift = source('ios/ExpoSpeechRecognizer.swift');
+  const guard = swift.search(
+    /requiresOnDeviceRecognition && !recognizer\.supportsOnDeviceRecognition \{\s+errorHandler\(.+\s+reset\(.+\s+return/,
+  );
+  expect(guard).toBeGreaterThan(0);
+  expect(guard).toBeLessThan(swift.indexOf('Self.prepareRequest('));
+  expect(swift).not.toMatch(/if recognizer\.supportsOnDeviceRecognition/);
+});
+
+test('Android writes no transcript to the system log', () => {
+  const kotlin = source('android/src/main/java/expo/modules/speechrecognition/ExpoSpeechService.kt');
+  expect(kotlin.match(/\bLog\.\w\(.*/g)).toEqual([expect.stringContaining('Found service for package')]);
+});

@@ -1,0 +1,54 @@
+/**
+ * Runs in the page before the app. It taps the messages to expo-sqlite's worker, so that tests can
+ * read the database, time it and make it fail without any hook in the release build.
+ */
+export const SQL_TAP = `(() => {
+  const post = Worker.prototype.postMessage;
+  const sources = new Map();
+  const waiting = new Map();
+  let worker, nativeDatabaseId, nextId = -1;
+
+  const ask = (type, data) =>
+    new Promise((resolve, reject) => {
+      const id = nextId--;
+      waiting.set(id, ({ result, error }) => (error ? reject(new Error(error)) : resolve(result)));
+      post.call(worker, { type, id, data: { nativeDatabaseId, ...data }, isSync: false });
+    });
+
+  const tap = (window.sqlTap = {
+    /** Given each statement's SQL; a returned message becomes its error. */
+    fail: window.failSql ?? null,
+    /** Given each statement's SQL and when it was sent, once it has run. */
+    onDone: null,
+    exec: (source) => ask('exec', { source }),
+    async query(source, params = [], wantsRows = true) {
+      const nativeStatementId = nextId--;
+      await ask('prepare', { nativeStatementId, source });
+      const bindings = { bindParams: { ...params }, bindBlobParams: {}, shouldPassAsArray: true };
+      const { firstRowValues } = await ask('run', { nativeStatementId, ...bindings });
+      const hasRows = wantsRows && firstRowValues.length > 0;
+      const rows = hasRows ? [firstRowValues, ...(await ask('getAll', { nativeStatementId }))] : [];
+      await ask('finalize', { nativeStatementId });
+      return rows;
+    },
+  });
+
+  Worker.prototype.postMessage = function (message) {
+    if (!worker) {
+      worker = this;
+      worker.addEventListener('message', ({ data }) => {
+        waiting.get(data.id)?.(data);
+        waiting.delete(data.id);
+      });
+    }
+    const { type, id, data } = message;
+    nativeDatabaseId = data.nativeDatabaseId ?? nativeDatabaseId;
+    if (type === 'prepare') sources.set(data.nativeStatementId, data.source);
+    const sql = type === 'exec' ? data.source : type === 'run' && sources.get(data.nativeStatementId);
+    const error = sql && tap.fail?.(sql);
+    if (error) return setTimeout(() => this.dispatchEvent(new MessageEvent('message', { data: { id, error } })));
+    const sentAt = performance.now();
+    if (sql && tap.onDone) waiting.set(id, () => tap.onDone?.(sql, sentAt));
+    post.call(this, message);
+  };
+})()`;
