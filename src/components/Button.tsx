@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colour, corner, shadow, size, space } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
@@ -52,13 +52,19 @@ export function RoundButton({
 
 /** Buttons side by side, wrapping when the text is large. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
-  return <View style={styles.row}>{children}</View>;
+  return (
+    <View style={styles.row}>
+      {Children.toArray(children).map((button, index) => (
+        <View key={index} style={styles.cell}>
+          {button}
+        </View>
+      ))}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   pill: {
-    flexGrow: 1,
-    maxWidth: '100%',
     minHeight: size.button,
     flexDirection: 'row',
     alignItems: 'center',
@@ -78,5 +84,6 @@ const styles = StyleSheet.create({
   bare: {},
   danger: { backgroundColor: colour.dangerWash, borderWidth: 1, borderColor: colour.edge },
   label: { flexShrink: 1 },
+  cell: { flexGrow: 1, maxWidth: '100%' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

@@ -13,6 +13,8 @@ export interface FieldProps extends TextInputProps {
   icon?: IconName;
   /** Long text wraps, and Return still submits. */
   wraps?: boolean;
+  /** A control at the field's end. */
+  accessory?: ReactNode;
   ref?: Ref<TextInput> | undefined;
 }
 
@@ -21,7 +23,15 @@ export const AS_TYPED = { autoCorrect: false, spellCheck: false, autoCapitalize:
 
 const isWeb = Platform.OS === 'web';
 
-export function Field({ label, error, icon, wraps = false, style, ...input }: FieldProps): ReactNode {
+export function Field({
+  label,
+  error,
+  icon,
+  wraps = false,
+  accessory,
+  style,
+  ...input
+}: FieldProps): ReactNode {
   const [hasFocus, setHasFocus] = useState(false);
   const errorId = useId();
   // react-native-web knows neither `submitBehavior` nor Return in a field that wraps.
@@ -64,6 +74,7 @@ export function Field({ label, error, icon, wraps = false, style, ...input }: Fi
           }}
           style={[styles.input, (wraps || input.multiline) && styles.growing, style]}
         />
+        {accessory && <View style={styles.accessory}>{accessory}</View>}
       </View>
       <Announcement id={errorId} message={error} isError />
     </View>
@@ -101,6 +112,7 @@ const styles = StyleSheet.create({
   },
   finder: { backgroundColor: colour.raised, borderColor: colour.line, borderRadius: corner.card },
   focused: { backgroundColor: colour.paper, borderColor: colour.graphite },
+  accessory: { marginRight: -space.md },
   wrong: { borderColor: colour.danger },
   input: {
     ...typeface.input,

@@ -1,4 +1,4 @@
-import { Children, isValidElement, type ReactNode } from 'react';
+import { Children, isValidElement, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colour, space } from '@/theme/tokens';
 import { CardSlice } from './Card';
@@ -65,9 +65,18 @@ export function Row(props: RowProps): ReactNode {
   );
 }
 
-/** A few rows in one card. A list that can grow long belongs in a `ListPage`. */
-export function RowGroup({ children }: { children: ReactNode }): ReactNode {
-  const rows = Children.toArray(children).filter(isValidElement);
+/** Rows in one card; with `foldAfter`, only so many until asked for more. */
+export function RowGroup({
+  foldAfter = Infinity,
+  children,
+}: {
+  foldAfter?: number;
+  children: ReactNode;
+}): ReactNode {
+  const [shown, setShown] = useState(foldAfter);
+  const all = Children.toArray(children).filter(isValidElement);
+  const more = <Row key="more" isProse title="Show more" onPress={() => setShown(shown * 4)} />;
+  const rows = all.length > shown ? [...all.slice(0, shown), more] : all;
   return (
     <View>
       {rows.map((row, index) => (

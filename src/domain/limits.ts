@@ -35,7 +35,8 @@ export const personName = limited('A name', LIMITS.name).refine(hasVisibleText, 
 const optionalDetail = limited('A detail', LIMITS.detail);
 export const detailText = optionalDetail.refine(hasVisibleText, 'Enter a detail.');
 export const noteBody = limited('A note', LIMITS.note, tidyBody);
-export const tagLabel = limited('A tag', LIMITS.tag).refine(hasVisibleText, 'Enter something you share.');
+export const optionalTag = limited('A tag', LIMITS.tag);
+export const tagLabel = optionalTag.refine(hasVisibleText, 'Enter something you share.');
 export const giftText = limited('A gift idea', LIMITS.gift).refine(hasVisibleText, 'Enter a gift idea.');
 export const stuckText = limited('What stuck', LIMITS.stuck, (text) => tidyBody(text).trim());
 export const gatheringName = limited('A gathering name', LIMITS.gathering).refine(

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { birthdayProblem } from './birthdays';
-import { rhythmDays } from './circle';
-import { optionalPhone, personName, problemWith, tagLabel } from './limits';
-import type { BirthdayFields, CalendarDate } from './model';
+import { DEFAULT_RHYTHM_DAYS, rhythmDays } from './circle';
+import { optionalPhone, optionalTag, personName, problemWith, tagLabel } from './limits';
+import type { BirthdayFields, CalendarDate, Named, Person } from './model';
 
 /** Edit person as it is typed: numbers are still text. */
 const typedFields = z.object({
@@ -12,11 +12,29 @@ const typedFields = z.object({
   birthdayMonth: z.string(),
   birthdayYear: z.string(),
   tags: z.array(tagLabel),
+  /** Typed and not yet added; saving adds it. */
+  newTag: optionalTag,
   places: z.array(z.object({ id: z.string(), name: z.string() })),
   inCircle: z.boolean(),
   rhythmDays: z.string(),
 });
 export type PersonForm = z.infer<typeof typedFields>;
+
+export function toPersonForm(person: Person & { tags: string[]; places: Named[] }): PersonForm {
+  const { name, tags, places, inCircle } = person;
+  return {
+    name,
+    tags,
+    places,
+    inCircle,
+    newTag: '',
+    phone: person.phone ?? '',
+    birthdayDay: String(person.birthdayDay ?? ''),
+    birthdayMonth: String(person.birthdayMonth ?? ''),
+    birthdayYear: String(person.birthdayYear ?? ''),
+    rhythmDays: String(person.rhythmDays ?? DEFAULT_RHYTHM_DAYS),
+  };
+}
 
 const ZERO_DIGITS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0xff10];
 
@@ -45,8 +63,11 @@ export function typedBirthday(form: PersonForm): BirthdayFields {
 
 export function personForm(today: CalendarDate): z.ZodType<PersonForm, PersonForm> {
   return typedFields.superRefine((form, context) => {
+    const birthday = typedBirthday(form);
+    const dayProblem = birthdayProblem({ ...birthday, birthdayYear: null });
     const problems = {
-      birthdayDay: birthdayProblem(typedBirthday(form), today),
+      birthdayDay: dayProblem,
+      birthdayYear: dayProblem ? undefined : birthdayProblem(birthday, today),
       rhythmDays: form.inCircle ? problemWith(rhythmDays, typedNumber(form.rhythmDays)) : undefined,
     };
     for (const [field, message] of Object.entries(problems)) {

@@ -2,7 +2,7 @@
 export interface PhotoFiles {
   /** An address that an `Image` can show, or null if the file is gone. */
   uriOf(name: string): Promise<string | null>;
-  /** Takes over a temporary image. */
+  /** Copies a temporary image in. */
   adopt(temporaryUri: string, name: string): Promise<void>;
   remove(name: string): Promise<void>;
   list(): Promise<string[]>;

@@ -11,14 +11,17 @@ export interface OwnedNote extends Note {
 
 export const OWNED_NOTE = 'note.id, personId, body, note.createdAt, person.name AS personName';
 
-export function getNote(sql: Sql, id: string): Promise<OwnedNote | null> {
-  return sql.first(
-    `SELECT ${OWNED_NOTE} FROM note JOIN person ON person.id = personId WHERE note.id = ?`,
-    id,
-  );
+/** The stored note, or else a blank one for the person, which is not stored until it is written in. */
+export async function openNote(
+  sql: Sql,
+  id: string,
+  personId: string | null = null,
+): Promise<OwnedNote | null> {
+  const stored = `SELECT ${OWNED_NOTE} FROM note JOIN person ON person.id = personId WHERE note.id = ?`;
+  const blank = `SELECT ? AS id, id AS personId, '' AS body, ? AS createdAt, name AS personName FROM person WHERE person.id = ?`;
+  return (await sql.first(stored, id)) ?? sql.first(blank, id, sql.now, personId);
 }
 
-/** Creates the note at its first save, so that a page left blank leaves nothing behind. */
 export async function saveNote(sql: Sql, personId: string, id: string, typed: string): Promise<void> {
   const body = accept(noteBody, typed);
   await markChanged(sql, personId);

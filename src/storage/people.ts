@@ -1,5 +1,5 @@
 import { dayOf } from '@/domain/calendar';
-import { accept } from '@/domain/limits';
+import { accept, tagLabel } from '@/domain/limits';
 import type { Connect, Detail, GiftIdea, Named, Note, Person, PersonSummary } from '@/domain/model';
 import { personForm, typedBirthday, typedNumber, type PersonForm } from '@/domain/personForm';
 import { uniqueKey } from '@/domain/text';
@@ -63,7 +63,8 @@ export async function getProfile(sql: Sql, id: string): Promise<Profile | null> 
   };
 }
 
-async function setTags(sql: Sql, personId: string, labels: string[]): Promise<void> {
+export async function setTags(sql: Sql, personId: string, typed: string[]): Promise<void> {
+  const labels = typed.map((label) => accept(tagLabel, label));
   await sql.run('DELETE FROM personTag WHERE personId = ?', personId);
   for (const label of labels) {
     const key = uniqueKey(label);
@@ -71,6 +72,7 @@ async function setTags(sql: Sql, personId: string, labels: string[]): Promise<vo
     const link = 'INSERT INTO personTag SELECT ?, id FROM tag WHERE uniqueKey = ? ON CONFLICT DO NOTHING';
     await sql.run(link, personId, key);
   }
+  await markChanged(sql, personId);
 }
 
 async function setPlaces(sql: Sql, personId: string, placeIds: string[]): Promise<void> {
@@ -102,12 +104,17 @@ export async function editPerson(
     photo,
     id,
   );
-  await setTags(sql, id, form.tags);
+
   await setPlaces(
     sql,
     id,
     form.places.map((place) => place.id),
   );
+  await setTags(sql, id, form.newTag ? [...form.tags, form.newTag] : form.tags);
+}
+
+export async function setPhoto(sql: Sql, id: string, photo: string | null): Promise<void> {
+  await sql.run('UPDATE person SET photoUri = ? WHERE id = ?', photo, id);
   await markChanged(sql, id);
 }
 

@@ -179,7 +179,7 @@ describe('Undo', () => {
     const receipt = await capture('Ravi');
     await notebook.saveNote(receipt.person.id, 'note', 'A long talk');
     await expect(notebook.undoCapture(receipt)).rejects.toThrow(/has changed since/);
-    expect((await notebook.getNote('note')).body).toBe('A long talk');
+    expect((await notebook.openNote('note')).body).toBe('A long talk');
   });
 });
 

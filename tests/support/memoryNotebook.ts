@@ -78,6 +78,7 @@ export const personForm = (fields) => ({
   birthdayMonth: '',
   birthdayYear: '',
   tags: [],
+  newTag: '',
   places: [],
   inCircle: false,
   rhythmDays: '30',

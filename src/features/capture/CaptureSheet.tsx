@@ -135,5 +135,5 @@ export function CaptureSheet({ start }: { start: CaptureStart }): ReactNode {
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', alignItems: 'stretch', gap: space.sm },
   another: { flex: 1, paddingHorizontal: space.sm },
-  save: { flexGrow: 0, minWidth: '30%' },
+  save: { minWidth: '30%' },
 });

@@ -60,18 +60,19 @@ export function useDictation(fields: Fields): Dictation {
   }
 
   const sendLater = useEffectEvent(send);
+  const showLevel = useEffectEvent((now: number) => level.set(now));
   useEffect(() => {
     isOpen.current = true;
     const stopListening = speech.listen({
       onEvent: (event) => sendLater(event),
-      onLevel: (now) => level.set(now),
+      onLevel: (now) => showLevel(now),
     });
     return () => {
       isOpen.current = false;
       stopListening();
       if (latest.current.phase !== 'idle') speech.abort();
     };
-  }, [level]);
+  }, []);
 
   useEffect(() => {
     const patience = PATIENCE_MS[state.phase];

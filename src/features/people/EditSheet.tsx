@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState, type ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { Chip, Chips, RemovableChip } from '@/components/Chip';
+import { AS_TYPED, FormField } from '@/components/Field';
+import { FormSheet } from '@/components/FormSheet';
+import { Section } from '@/components/Section';
+import { personForm, toPersonForm } from '@/domain/personForm';
+import { PlacePicker } from '@/features/places/PlacePicker';
+import { useNotebook } from '@/state/NotebookProvider';
+import { replacePhoto } from '@/state/photoKeeping';
+import { useToday } from '@/state/useClock';
+import { useSubmit } from '@/state/useSubmit';
+import type { Profile } from '@/storage/people';
+import { BirthdayFields, RhythmFields, TagFields } from './EditFields';
+import { PhotoField, usePhotoChoice } from './PhotoField';
+
+export function EditSheet({ person, onClose }: { person: Profile; onClose(): void }): ReactNode {
+  const notebook = useNotebook();
+  const today = useToday();
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: toPersonForm(person),
+    resolver: zodResolver(personForm(today)),
+  });
+  const places = useController({ control, name: 'places' }).field;
+  const [photo, setPhoto] = usePhotoChoice();
+  const [isPicking, setIsPicking] = useState(false);
+  const { submit, problem } = useSubmit();
+
+  const save = handleSubmit((form) =>
+    submit(async () => {
+      const write = (name: string | null): Promise<void> => notebook.editPerson(person.id, form, name);
+      await (photo ? replacePhoto(person.photoUri, photo.uri, write) : write(person.photoUri));
+      onClose();
+    }),
+  );
+  const without = (id: string): typeof places.value => places.value.filter((place) => place.id !== id);
+  const picker = (
+    <PlacePicker
+      onPick={(place) => {
+        places.onChange([...without(place.id), place]);
+        setIsPicking(false);
+      }}
+    />
+  );
+  const hasErrors = Object.keys(formState.errors).length > 0;
+
+  return (
+    <FormSheet
+      title="Edit person"
+      onSubmit={save}
+      onClose={onClose}
+      isDirty={formState.isDirty || photo !== null}
+      problem={hasErrors ? 'Not saved yet: check the marked field.' : problem}
+      detour={
+        isPicking ? { title: 'Choose place', content: picker, onBack: () => setIsPicking(false) } : null
+      }
+    >
+      <PhotoField person={person} choice={photo} onChoose={setPhoto} />
+      <FormField {...AS_TYPED} control={control} name="name" label="Name" />
+      <FormField control={control} name="phone" label="Phone" inputMode="tel" />
+      <BirthdayFields control={control} />
+      <TagFields control={control} />
+      <Section label="Places">
+        <Chips>
+          {places.value.map(({ id, name }) => (
+            <RemovableChip
+              key={id}
+              icon="location-outline"
+              label={name}
+              onRemove={() => places.onChange(without(id))}
+            />
+          ))}
+          <Chip icon="add" label="Choose place" onPress={() => setIsPicking(true)} />
+        </Chips>
+      </Section>
+      <RhythmFields control={control} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,96 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { Announcement } from '@/components/Announcement';
+import { Button, RoundButton } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { useAsk } from '@/components/Dialog';
+import { InnerHeader } from '@/components/Header';
+import { Found, Page } from '@/components/Page';
+import { goBack } from '@/components/pane';
+import { Text } from '@/components/Text';
+import { useDeletion } from '@/components/useDeletion';
+import { showDate } from '@/domain/calendar';
+import { useNotebook } from '@/state/NotebookProvider';
+import { useAutosave } from '@/state/useAutosave';
+import { useLive } from '@/state/useLive';
+import type { OwnedNote } from '@/storage/notes';
+import { colour, typeface } from '@/theme/tokens';
+
+/** Text that could not be saved when its page closed, on its way back to that page. */
+const stranded = new Map<string, string>();
+
+function NoteEditor({ note }: { note: OwnedNote }): ReactNode {
+  const { id, personId } = note;
+  const notebook = useNotebook();
+  const ask = useAsk();
+  const confirmDeletion = useDeletion();
+  const [body, setBody] = useState(stranded.get(id) ?? note.body);
+
+  async function rescue(text: string, problem: string): Promise<void> {
+    const question = {
+      title: 'Your note isn’t saved',
+      body: problem,
+      yes: 'Discard changes',
+      no: 'Back to the note',
+    };
+    if (await ask({ ...question, isDestructive: true })) return;
+    stranded.set(id, text);
+    router.push(`/note?id=${id}&personId=${personId}`);
+  }
+  const autosave = useAutosave((text: string) => notebook.saveNote(personId, id, text), rescue);
+  const resumeSaving = useEffectEvent(() => stranded.delete(id) && autosave.change(body));
+  useEffect(() => void resumeSaving(), []);
+
+  const remove = (): Promise<void> =>
+    confirmDeletion('Delete this note?', 'This can’t be undone.', async () => {
+      autosave.abandon();
+      await notebook.deleteNote(id);
+      goBack();
+    });
+
+  return (
+    <Page fills>
+      <InnerHeader
+        label="Note"
+        title={note.personName}
+        action={<RoundButton label="Delete note" icon="trash-outline" onPress={remove} />}
+      />
+      <Announcement message={autosave.problem} isError />
+      {autosave.problem && <Button label="Retry" onPress={autosave.flush} />}
+      <Card style={styles.paper}>
+        <Text face="caption" tone="textSoft">
+          Created {showDate(note.createdAt)}
+        </Text>
+        <TextInput
+          aria-label="Note"
+          multiline
+          autoFocus={note.body === ''}
+          placeholder="It saves as you write."
+          placeholderTextColor={colour.textQuiet}
+          value={body}
+          onChangeText={(text) => {
+            setBody(text);
+            autosave.change(text);
+          }}
+          style={styles.input}
+        />
+      </Card>
+    </Page>
+  );
+}
+
+export function NoteScreen(): ReactNode {
+  const { id, personId } = useLocalSearchParams();
+  const live = useLive('openNote', String(id), String(personId));
+  return (
+    <Found live={live} what="note">
+      {(note) => <NoteEditor key={note.id} note={note} />}
+    </Found>
+  );
+}
+
+const styles = StyleSheet.create({
+  paper: { flex: 1, minHeight: 160, backgroundColor: colour.raised },
+  input: { ...typeface.input, flex: 1, color: colour.text, textAlignVertical: 'top' },
+});
