@@ -6,6 +6,11 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
+    <!-- The browser itself refuses any request to another origin. -->
+    <meta
+      http-equiv="Content-Security-Policy"
+      content="default-src 'self' blob: data: 'unsafe-inline' 'unsafe-eval'"
+    />
     <meta name="theme-color" content="#FAF6F2" />
     <title>%WEB_TITLE%</title>
     <style>

@@ -23,3 +23,12 @@ export function readCaptureLink(link: CaptureLink): LinkContent {
   const words = { name: first.name, detail: tidyLine(`${first.detail} ${detail}`) };
   return words.name || words.detail ? { kind: 'words', words } : { kind: 'empty' };
 }
+
+/**
+ * One of the app's own links as a router path, with its query still encoded. The router would
+ * decode a whole link twice, and so cut a sentence at "&" or "#".
+ */
+export function linkToPath(link: string, scheme: string): string {
+  const isOwn = link.startsWith(`${scheme}://`) && !link.includes('://expo-development-client');
+  return isOwn ? link.replace(/^[^:]+:\/+/, '/') : link;
+}

@@ -3,6 +3,7 @@ import { birthdayProblem } from './birthdays';
 import { DEFAULT_RHYTHM_DAYS, rhythmDays } from './circle';
 import { optionalPhone, optionalTag, personName, problemWith, tagLabel } from './limits';
 import type { BirthdayFields, CalendarDate, Named, Person } from './model';
+import { westernDigits } from './text';
 
 /** Edit person as it is typed: numbers are still text. */
 const typedFields = z.object({
@@ -34,17 +35,6 @@ export function toPersonForm(person: Person & { tags: string[]; places: Named[] 
     birthdayYear: String(person.birthdayYear ?? ''),
     rhythmDays: String(person.rhythmDays ?? DEFAULT_RHYTHM_DAYS),
   };
-}
-
-const ZERO_DIGITS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0xff10];
-
-/** Arabic, Persian, Indic, Thai and full-width keypads type their own digits. */
-export function westernDigits(text: string): string {
-  return text.replace(/(?![0-9])\p{Nd}/gu, (digit) => {
-    const code = digit.charCodeAt(0);
-    const zero = ZERO_DIGITS.find((first) => code >= first && code < first + 10);
-    return zero === undefined ? digit : String(code - zero);
-  });
 }
 
 export function typedNumber(text: string): number | null {

@@ -71,3 +71,14 @@ export function capitalise(text: string): string {
   // Leaves "iPhone" alone, and Georgian, whose capitals never start a sentence.
   return text.replace(/^(?![\u10d0-\u10ffß])\p{Ll}(?!\p{Lu})/u, (letter) => letter.toUpperCase());
 }
+
+const ZERO_DIGITS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0xff10];
+
+/** Arabic, Persian, Indic, Thai and full-width keypads type their own digits. */
+export function westernDigits(text: string): string {
+  return text.replace(/(?![0-9])\p{Nd}/gu, (digit) => {
+    const code = digit.charCodeAt(0);
+    const zero = ZERO_DIGITS.find((first) => code >= first && code < first + 10);
+    return zero === undefined ? digit : String(code - zero);
+  });
+}

@@ -23,4 +23,8 @@ export const photoFiles: PhotoFiles = {
       .list()
       .map(({ name }) => name),
   discardTemporary: (uri) => deleteIfThere(new File(uri)),
+  discardAllTemporary() {
+    for (const library of ['ImagePicker', 'ImageManipulator'])
+      deleteIfThere(new Directory(Paths.cache, library));
+  },
 };

@@ -7,4 +7,6 @@ export interface PhotoFiles {
   remove(name: string): Promise<void>;
   list(): Promise<string[]>;
   discardTemporary(uri: string): void;
+  /** Those that an interrupted pick left behind. */
+  discardAllTemporary(): void;
 }

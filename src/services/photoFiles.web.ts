@@ -44,4 +44,6 @@ export const photoFiles: PhotoFiles = {
     return names;
   },
   discardTemporary: (uri) => URL.revokeObjectURL(uri),
+  // They are only ever in memory.
+  discardAllTemporary: () => undefined,
 };

@@ -40,7 +40,7 @@ export async function setInCircle(
   }
 }
 
-export async function deriveLastConnect(sql: Sql, personId: string): Promise<void> {
+async function deriveLastConnect(sql: Sql, personId: string): Promise<void> {
   const history = await sql.all<Connect>('SELECT type, occurredOn FROM connect WHERE personId = ?', personId);
   await sql.run('UPDATE person SET lastConnectAt = ? WHERE id = ?', lastReset(history), personId);
 }

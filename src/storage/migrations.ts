@@ -137,7 +137,8 @@ export const MIGRATIONS: string[] = [
   CREATE TABLE settings (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     reminderHour INTEGER NOT NULL DEFAULT 9 CHECK (reminderHour BETWEEN 0 AND 23),
-    lastReminderRun TEXT
+    lastReminderRun TEXT,
+    timetable TEXT NOT NULL DEFAULT '{}'
   ) STRICT;
   INSERT INTO settings (id) VALUES (1);
 

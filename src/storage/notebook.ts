@@ -11,6 +11,7 @@ import * as people from './people';
 import * as places from './places';
 import * as preferences from './preferences';
 import * as search from './search';
+import * as whole from './wholeNotebook';
 
 type Operation = (sql: Sql, ...args: never[]) => Promise<unknown>;
 type Bound<Operations> = {
@@ -40,6 +41,9 @@ const READS = {
   search: search.search,
   getCard: preferences.getCard,
   getReminderHour: preferences.getReminderHour,
+  getTimetable: preferences.getTimetable,
+  requireEmpty: whole.requireEmpty,
+  exportAll: whole.exportAll,
 };
 
 const WRITES = {
@@ -73,11 +77,13 @@ const WRITES = {
   deleteConnect: circle.deleteConnect,
   saveCard: preferences.saveCard,
   setReminderHour: preferences.setReminderHour,
+  restoreAll: whole.restoreAll,
+  eraseAll: whole.eraseAll,
 };
 
 /** Writes that no screen watches, so nothing is read again after them. */
 const QUIET_WRITES = {
-  markRemindersPlanned: preferences.markRemindersPlanned,
+  keepTimetable: preferences.keepTimetable,
 };
 
 export type Reads = Bound<typeof READS>;

@@ -1,6 +1,7 @@
 import { dayOf } from '@/domain/calendar';
 import { accept, cardForm } from '@/domain/limits';
 import type { MyCard } from '@/domain/model';
+import type { Timetable } from '@/domain/reminders';
 import type { Sql } from './database';
 import { mustFind } from './fragments';
 
@@ -21,6 +22,19 @@ export async function setReminderHour(sql: Sql, hour: number): Promise<void> {
   await sql.run('UPDATE settings SET reminderHour = ?', hour);
 }
 
-export async function markRemindersPlanned(sql: Sql): Promise<void> {
-  await sql.run('UPDATE settings SET lastReminderRun = ?', dayOf(sql.now));
+export async function getTimetable(sql: Sql): Promise<Timetable> {
+  const { timetable } = await mustFind<{ timetable: string }>(
+    sql,
+    'setting',
+    'SELECT timetable FROM settings',
+  );
+  return JSON.parse(timetable) as Timetable;
+}
+
+export async function keepTimetable(sql: Sql, timetable: Timetable): Promise<void> {
+  await sql.run(
+    'UPDATE settings SET timetable = ?, lastReminderRun = ?',
+    JSON.stringify(timetable),
+    dayOf(sql.now),
+  );
 }

@@ -15,13 +15,22 @@ export interface PersonTexts {
   texts: string;
 }
 
-export function searchRowFor({ seq, name, texts }: PersonTexts): [number, string, string] {
+export function searchRowFor({ seq, name, texts }: PersonTexts): {
+  seq: number;
+  foldedName: string;
+  folded: string;
+} {
   // The spaces around the name let a query ask for the start of a word, or for a whole one.
-  return [seq, ` ${fold(name)} `, fold([name, ...(JSON.parse(texts) as string[])].join(' '))];
+  return {
+    seq,
+    foldedName: ` ${fold(name)} `,
+    folded: fold([name, ...(JSON.parse(texts) as string[])].join(' ')),
+  };
 }
 
 export async function indexPerson(sql: Sql, person: PersonTexts): Promise<void> {
-  await sql.run('INSERT OR REPLACE INTO personSearch VALUES (?, ?, ?)', ...searchRowFor(person));
+  const { seq, foldedName, folded } = searchRowFor(person);
+  await sql.run('INSERT OR REPLACE INTO personSearch VALUES (?, ?, ?)', seq, foldedName, folded);
 }
 
 /** Ends every write that changes a person or what is written about them. */

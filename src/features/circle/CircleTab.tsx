@@ -2,7 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { TabHeader } from '@/components/Header';
 import { Notice } from '@/components/Notice';
 import { ListPage } from '@/components/Page';
-import { Row } from '@/components/Row';
+import { Row, RowGroup } from '@/components/Row';
 import { SplitView, type ListProps } from '@/components/SplitView';
 import { Status, type Dot } from '@/components/Status';
 import { showNextBirthday } from '@/domain/birthdays';
@@ -11,12 +11,17 @@ import { PersonPage } from '@/features/people/PersonPage';
 import { PersonAvatar } from '@/features/people/PersonRow';
 import { useToday } from '@/state/useClock';
 import { useLive } from '@/state/useLive';
+import { useNotificationAccess } from './useNotificationAccess';
 
 const DOTS: Record<CircleStatus, Dot> = { due: 'amberDot', 'coming up': 'violetDot', recent: 'greenDot' };
 
 function CircleList({ selectedId, onOpen }: ListProps): ReactNode {
   const members = useLive('listCircle');
   const today = useToday();
+  const access = useNotificationAccess();
+  const missesReminders =
+    access.status === 'denied' ||
+    (access.status !== undefined && access.status !== 'granted' && !!members.data?.length);
   const ranked = useMemo(() => members.data && rankCircle(members.data, today), [members.data, today]);
   return (
     <ListPage
@@ -42,6 +47,17 @@ function CircleList({ selectedId, onOpen }: ListProps): ReactNode {
       }
     >
       <TabHeader label="Keeping up" title="Circle" />
+      {missesReminders && (
+        <RowGroup>
+          <Row
+            isProse
+            icon="notifications-off-outline"
+            title="Notifications"
+            subtitle={access.explanation}
+            onPress={access.allow}
+          />
+        </RowGroup>
+      )}
     </ListPage>
   );
 }

@@ -8,11 +8,14 @@ import { nextBirthday, showBirthday } from '@/domain/birthdays';
 import { showDate } from '@/domain/calendar';
 import { showRhythm } from '@/domain/circle';
 import { ConnectSheet } from '@/features/circle/ConnectSheet';
+import { contacts } from '@/services/contacts';
+import { openNumber } from '@/services/otherApps';
 import { useNotebook } from '@/state/NotebookProvider';
 import { useAttempt } from '@/state/toasts';
 import { useToday } from '@/state/useClock';
 import type { Profile } from '@/storage/people';
 import { space } from '@/theme/tokens';
+import { ContactChip } from './ContactChip';
 import { PersonAvatar } from './PersonRow';
 
 /** Who this is at a glance, and what can be done about them. */
@@ -43,6 +46,8 @@ export function PersonCard({ person }: { person: Profile }): ReactNode {
       </View>
       <ButtonRow>
         <Button label="Log connect" kind="main" onPress={() => setIsLogging(true)} />
+        {!!phone && <Button label="Text" onPress={() => attempt(() => openNumber('sms', phone))} />}
+        {!!phone && <Button label="Call" onPress={() => attempt(() => openNumber('tel', phone))} />}
       </ButtonRow>
       <Chips>
         <Chip
@@ -50,6 +55,7 @@ export function PersonCard({ person }: { person: Profile }): ReactNode {
           label={inCircle ? 'Remove from circle' : 'Add to circle'}
           onPress={() => attempt(() => notebook.setInCircle(id, !inCircle))}
         />
+        {contacts.isSupported && <ContactChip person={person} />}
       </Chips>
       {isLogging && <ConnectSheet personId={id} onClose={() => setIsLogging(false)} />}
     </Card>

@@ -1,0 +1,104 @@
+import { z } from 'zod';
+import { birthdayProblem } from './birthdays';
+import { rhythmDays } from './circle';
+import {
+  cardForm,
+  detailText,
+  gatheringName,
+  giftText,
+  noteBody,
+  optionalPhone,
+  personName,
+  placeName,
+  stuckText,
+  tagLabel,
+} from './limits';
+import { CONNECT_TYPES, PLACE_KINDS } from './model';
+
+export const APP_MARK = 'friendship-notebook';
+export const SCHEMA_VERSION = 1;
+
+const id = z.string().regex(/^[\w-]{1,64}$/, 'Not an id.');
+const day = z.iso.date();
+const moment = z.iso.datetime({ offset: true }).transform((text) => new Date(text).toISOString());
+const orNull = <Rule extends z.ZodType>(rule: Rule): z.ZodDefault<z.ZodNullable<Rule>> =>
+  rule.nullable().default(null);
+
+/** The fields of each list in `notebook.json`, which are also its table's columns. Parents come first. */
+export const LISTS = {
+  persons: z
+    .object({
+      id,
+      name: personName,
+      phone: orNull(optionalPhone),
+      birthdayMonth: orNull(z.int()),
+      birthdayDay: orNull(z.int()),
+      birthdayYear: orNull(z.int()),
+      photoUri: orNull(z.string().regex(/^[\w-]{1,64}\.jpg$/, 'Not the name of a photo.')),
+      inCircle: z.boolean(),
+      rhythmDays: orNull(rhythmDays),
+      addedToCircleAt: orNull(day),
+      lastConnectAt: orNull(day),
+      contactId: orNull(z.string()),
+      createdAt: moment,
+      updatedAt: moment,
+    })
+    .refine((person) => !birthdayProblem(person), 'The birthday is no real date.')
+    .refine(
+      (person) => !person.inCircle || (person.rhythmDays !== null && person.addedToCircleAt !== null),
+      'A circle member needs rhythmDays and addedToCircleAt.',
+    ),
+  details: z.object({ id, personId: id, text: detailText, createdAt: moment }),
+  notes: z.object({ id, personId: id, body: noteBody, createdAt: moment, updatedAt: moment }),
+  tags: z.object({ id, label: tagLabel }),
+  personTags: z.object({ personId: id, tagId: id }),
+  giftIdeas: z.object({ id, personId: id, text: giftText, done: z.boolean() }),
+  connects: z.object({
+    id,
+    personId: id,
+    type: z.enum(CONNECT_TYPES),
+    occurredOn: day,
+    stuck: stuckText,
+    weight: z.number(),
+  }),
+  places: z.object({ id, name: placeName, kind: z.enum(PLACE_KINDS), createdAt: moment }),
+  personPlaces: z.object({
+    personId: id,
+    placeId: id,
+    firstMetAt: moment,
+    lastMetAt: moment,
+    metCount: z.int().min(1),
+  }),
+  gatherings: z
+    .object({
+      id,
+      name: gatheringName,
+      placeId: orNull(id),
+      startedAt: moment,
+      endedAt: orNull(moment),
+      state: z.enum(['active', 'ended']),
+    })
+    .refine(
+      ({ state, endedAt }) => (state === 'active') === (endedAt === null),
+      'state and endedAt disagree.',
+    ),
+  gatheringPersons: z.object({ gatheringId: id, personId: id, linkedAt: moment }),
+};
+
+export type ListName = keyof typeof LISTS;
+export const LIST_NAMES = Object.keys(LISTS) as ListName[];
+
+const lists = Object.fromEntries(LIST_NAMES.map((name) => [name, z.array(LISTS[name])])) as {
+  [Name in ListName]: z.ZodArray<(typeof LISTS)[Name]>;
+};
+
+export const exportedNotebook = z.object({
+  app: z.literal(APP_MARK),
+  schemaVersion: z.literal(SCHEMA_VERSION),
+  exportedAt: moment,
+  ...lists,
+  myCard: cardForm,
+  settings: z.object({ reminderHour: z.int().min(0).max(23), lastReminderRun: orNull(day) }),
+});
+
+export type ExportedNotebook = z.infer<typeof exportedNotebook>;

@@ -1,0 +1,35 @@
+import { createQueue } from '@/domain/queue';
+import { planReminders } from '@/domain/reminders';
+import { notifications } from '@/services/notifications';
+import type { Notebook } from '@/storage/notebook';
+
+/** Brings the pending notifications in line with the notebook, each time it is called. */
+export function createReminderPlanner(notebook: Notebook, onAsked: () => void): () => Promise<void> {
+  const enqueue = createQueue();
+  let hadMembers: boolean | undefined;
+  let lastInputs = '';
+
+  return () =>
+    enqueue(async () => {
+      if ((await notifications.access()) === 'unsupported') return;
+      const members = await notebook.listCircle();
+      const isFirstMember = hadMembers === false && members.length > 0;
+      hadMembers = members.length > 0;
+      if (isFirstMember && (await notifications.access()) === 'askable') {
+        await notifications.ask();
+        onAsked();
+      }
+
+      const isAllowed = (await notifications.access()) === 'granted';
+      const hour = await notebook.getReminderHour();
+      const now = new Date();
+      // Most writes, a capture among them, change none of this.
+      const inputs = JSON.stringify([isAllowed, hour, now.toDateString(), now.getTimezoneOffset(), members]);
+      if (inputs === lastInputs) return;
+
+      const plan = planReminders(isAllowed ? members : [], now, hour, await notebook.getTimetable());
+      await notifications.schedule(plan.reminders);
+      await notebook.keepTimetable(plan.timetable);
+      lastInputs = inputs;
+    });
+}

@@ -1,0 +1,14 @@
+import type { Contacts } from './contacts.types';
+
+const unsupported = (): Promise<never> => Promise.reject(new Error('A browser cannot reach the contacts.'));
+
+export const contacts: Contacts = {
+  isSupported: false,
+  askForAccess: unsupported,
+  offerToShareMore: unsupported,
+  region: () => null,
+  list: unsupported,
+  create: unsupported,
+  addPhone: unsupported,
+  addBirthdayIfNone: unsupported,
+};

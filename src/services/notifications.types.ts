@@ -1,0 +1,15 @@
+import type { Reminder } from '@/domain/reminders';
+
+/** `askable` is not granted, but the system would still show its prompt. */
+export type NotificationAccess = 'granted' | 'askable' | 'denied' | 'unsupported';
+
+export interface Notifications {
+  access(): Promise<NotificationAccess>;
+  ask(): Promise<void>;
+  /** Makes exactly these pending. */
+  schedule(reminders: Reminder[]): Promise<void>;
+  /** Removes the pending and the delivered. */
+  clear(): Promise<void>;
+  /** Reports each tapped reminder once, the one that launched the app too. */
+  onOpen(listener: (personId: string | null) => void): () => void;
+}

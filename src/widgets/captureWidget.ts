@@ -1,0 +1,2 @@
+/** Only iOS has a lock-screen widget. */
+export function installCaptureWidget(): void {}
