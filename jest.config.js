@@ -19,6 +19,10 @@ module.exports = {
       moduleNameMapper: {
         ...shared.moduleNameMapper,
         '^react-native-worklets$': 'react-native-worklets/lib/module/mock',
+        // The source, as Metro takes it: worklets are not found in the compiled copy.
+        '^react-native-gesture-handler/ReanimatedSwipeable$':
+          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+        '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
       },
       setupFiles: ['react-native-gesture-handler/jestSetup'],
     },

@@ -1,8 +1,9 @@
-import { Children, isValidElement, useState, type ReactNode } from 'react';
+import { Children, isValidElement, use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colour, space } from '@/theme/tokens';
 import { CardSlice } from './Card';
 import { Icon, type IconName } from './Icon';
+import { IsSwiped } from './SwipeToDelete';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -11,8 +12,7 @@ export interface RowProps {
   /** The title is the user's own writing, shown whole and in a lighter face. */
   isProse?: boolean;
   subtitle?: string | null | undefined;
-  /** Replaces the spoken title and subtitle. */
-  spokenAs?: string;
+
   icon?: IconName;
   leading?: ReactNode;
   /** A third line. */
@@ -32,8 +32,8 @@ export function IconTile({ name }: { name: IconName }): ReactNode {
 }
 
 export function Row(props: RowProps): ReactNode {
-  const { title, isProse, subtitle, spokenAs, icon, leading, children, accessory, isSelected, onPress } =
-    props;
+  const { title, isProse, subtitle, icon, leading, children, accessory, isSelected, onPress } = props;
+  const isSwiped = use(IsSwiped);
   const content = (
     <>
       {icon ? <IconTile name={icon} /> : leading}
@@ -54,7 +54,7 @@ export function Row(props: RowProps): ReactNode {
   return (
     <View style={[styles.row, isSelected && styles.selected]}>
       {onPress ? (
-        <Touchable aria-label={spokenAs} onPress={onPress} style={styles.body} pressedStyle={styles.pressed}>
+        <Touchable onPress={isSwiped ? undefined : onPress} style={styles.body} pressedStyle={styles.pressed}>
           {content}
         </Touchable>
       ) : (

@@ -1,11 +1,14 @@
-import { useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { createContext, useState, type ReactNode } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { colour } from '@/theme/tokens';
 import { Text } from './Text';
 
 const ACTION_WIDTH = 96;
+
+/** Lets the row ignore the click that ends a mouse drag. */
+export const IsSwiped = createContext(false);
 
 function Action({
   label,
@@ -37,12 +40,11 @@ interface Props {
 
 /** A shortcut only: whatever uses it also offers a button that needs no gesture. */
 export function SwipeToDelete({ label = 'Delete', onDelete, children }: Props): ReactNode {
-  // Otherwise letting go of a mouse drag would click the row.
   const [isSwiped, setIsSwiped] = useState(false);
   return (
     <Swipeable
       onSwipeableOpenStartDrag={() => setIsSwiped(true)}
-      onSwipeableWillClose={() => setIsSwiped(false)}
+      onSwipeableClose={() => setIsSwiped(false)}
       overshootRight={false}
       renderRightActions={(_progress, dragged, { close }) => (
         <Action
@@ -55,12 +57,11 @@ export function SwipeToDelete({ label = 'Delete', onDelete, children }: Props): 
         />
       )}
     >
-      <View style={isSwiped && styles.untouchable}>{children}</View>
+      <IsSwiped value={isSwiped}>{children}</IsSwiped>
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
-  untouchable: { pointerEvents: 'none' },
   action: { flex: 1, width: ACTION_WIDTH, justifyContent: 'center', backgroundColor: colour.dangerWash },
 });

@@ -9,7 +9,8 @@ export function toVCard({ name, phone, email }: MyCard, storeUrl: string): strin
     'VERSION:3.0',
     // A name is one free field, so all of it stands as the given name.
     `N:;${escape(name)};;;`,
-    `FN:${escape(name)}`,
+    // FN has no parts, so every parser reads a bare semicolon in it, while some show an escaped one as typed.
+    `FN:${escape(name).replaceAll('\\;', ';')}`,
     phone && `TEL;TYPE=CELL:${phone}`,
     email && `EMAIL;TYPE=INTERNET:${escape(email)}`,
     `URL:${storeUrl}`,

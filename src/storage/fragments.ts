@@ -15,7 +15,7 @@ export const LAST_MET_AT = `coalesce(
 
 /** A condition that the column holds each of the words, which are bound from `?first` on. */
 export function holdsAll(column: string, words: string[], first = 1): string {
-  return words.map((_, index) => `instr(${column}, ?${first + index})`).join(' AND ') || '1';
+  return words.map((_, index) => `instr(${column}, ?${first + index}) > 0`).join(' AND ') || '1';
 }
 
 /** The row that an action is about, which another screen may have deleted meanwhile. */

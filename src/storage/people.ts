@@ -69,7 +69,8 @@ export async function setTags(sql: Sql, personId: string, typed: string[]): Prom
   for (const label of labels) {
     const key = uniqueKey(label);
     await sql.run('INSERT INTO tag VALUES (?, ?, ?) ON CONFLICT DO NOTHING', sql.newId(), label, key);
-    const link = 'INSERT INTO personTag SELECT ?, id FROM tag WHERE uniqueKey = ? ON CONFLICT DO NOTHING';
+    const link = `INSERT INTO personTag SELECT person.id, tag.id FROM person, tag
+      WHERE person.id = ? AND uniqueKey = ? ON CONFLICT DO NOTHING`;
     await sql.run(link, personId, key);
   }
   await markChanged(sql, personId);

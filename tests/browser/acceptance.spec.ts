@@ -1,5 +1,5 @@
 import { CHECKS } from '../support/acceptanceChecks';
-import { STAND_INS, test } from '../support/browserTest';
+import { expect, STAND_INS, test } from '../support/browserTest';
 import { PHONE, TABLET } from '../support/chromium';
 
 for (const [device, viewport] of Object.entries({ phone: PHONE, tablet: TABLET })) {
@@ -12,4 +12,18 @@ for (const [device, viewport] of Object.entries({ phone: PHONE, tablet: TABLET }
       });
     });
   }
+}
+
+for (const { title, needsStandIns, run } of CHECKS.filter((check) => !check.title.includes('reminder'))) {
+  test.describe('12. Airplane mode', () => {
+    test.use(needsStandIns ? STAND_INS : {});
+    test(title, async ({ app, context }) => {
+      await app.open();
+      await context.setOffline(true);
+      const attempted = [];
+      context.on('request', (request) => request.url().startsWith('http') && attempted.push(request.url()));
+      await run(app);
+      expect(attempted).toEqual([]);
+    });
+  });
 }

@@ -55,7 +55,13 @@ test('a read that fails offers Retry', async ({ app }) => {
   await expect(app.text(/Add the places where/)).toBeVisible();
 });
 
-for (const path of ['/person?id=gone', '/place?id=gone', '/gathering']) {
+for (const path of [
+  '/person?id=gone',
+  '/place?id=gone',
+  '/gathering',
+  '/note?id=gone',
+  '/practise?id=gone',
+]) {
   test(`${path} shows a way back`, async ({ app }) => {
     await app.open(path);
     await app.tap('Return to the notebook');

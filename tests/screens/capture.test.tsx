@@ -1,20 +1,9 @@
+import '../support/phoneServices';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { feel } from '@/services/haptics';
 import { controls } from '@/services/speech.standin';
 import { field, openOnPhone, pass, press, type } from '../support/phoneApp';
 import { END, error, NEWS, REFUSALS, SPEECH_SCRIPTS } from '../support/speechScripts';
-
-jest.mock('@/services/speech', () => jest.requireActual('@/services/speech.standin'));
-jest.mock('@/services/haptics', () => ({ feel: jest.fn() }));
-jest.mock('@/services/ids', () => ({ newId: () => jest.requireActual('node:crypto').randomUUID() }));
-jest.mock('@/state/useOpenNotebook', () => ({ useOpenNotebook: () => mockOpening }));
-
-let mockOpening;
-beforeEach(async () => {
-  jest.useRealTimers();
-  const { notebook } = await jest.requireActual('../support/memoryNotebook').memoryNotebook();
-  mockOpening = { status: 'open', notebook };
-});
 
 async function dictateDetail() {
   await openOnPhone('/capture');

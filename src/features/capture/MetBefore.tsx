@@ -23,7 +23,7 @@ export function MetBefore({ typed, placeId, chosen, onToggle }: Props): ReactNod
   if (typed.trim() === '' || people.length === 0) return null;
 
   // With several, the next one peeks in from the edge.
-  const width = people.length === 1 ? room : Math.max(room * 0.46, 168);
+  const width = people.length === 1 ? room : Math.max(room * (people.length === 2 ? 0.49 : 0.4), 130);
   const [tone, softTone] = chosen ? (['onGraphite', 'onGraphite'] as const) : (['text', 'textSoft'] as const);
   return (
     <View style={styles.block}>
@@ -39,7 +39,7 @@ export function MetBefore({ typed, placeId, chosen, onToggle }: Props): ReactNod
             onPress={() => onToggle(person)}
             style={[styles.match, { width }, chosen && styles.chosen]}
           >
-            <PersonAvatar person={person} size={32} />
+            {person.photoUri !== null && <PersonAvatar person={person} size={40} />}
             <View style={styles.words}>
               <Text face="button" tone={tone} numberOfLines={1}>
                 {person.name}
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingHorizontal: 10,
+    paddingHorizontal: space.md,
     paddingVertical: 6,
     borderRadius: corner.field,
     borderWidth: 1,

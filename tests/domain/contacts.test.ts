@@ -1,0 +1,49 @@
+import { matchContact } from '@/domain/contacts';
+import { dialable } from '@/domain/phones';
+import { toVCard } from '@/domain/vcard';
+
+const contact = (id, name, ...phones) => ({ id, name, phones });
+const ana = { name: 'Ana', phone: '+33 6 39 98 00 01', contactId: null };
+
+test.each([
+  ['no one alike', ana, [contact('1', 'Kai', '0639980002')], 'none'],
+  ['the same phone written otherwise', ana, [contact('1', 'ANA', '0639980001')], 'sure 1'],
+  [
+    'the stored id under a new name',
+    { ...ana, contactId: '1' },
+    [contact('1', 'Mum', '0639980001')],
+    'sure 1',
+  ],
+  ['a stored id that is now a stranger', { ...ana, contactId: '1' }, [contact('1', 'Kai')], 'doubtful 1'],
+  ['a stored id that is gone', { ...ana, contactId: '9' }, [], 'none'],
+  ['the name alone', ana, [contact('1', 'Ana')], 'doubtful 1'],
+  ['the phone under another name', ana, [contact('1', 'Kai', '06 39 98 00 01')], 'doubtful 1'],
+  ['several', ana, [contact('1', 'Ana', '0639980001'), contact('2', 'Kai', '0639980001')], 'doubtful 1 2'],
+  ['two missing phones', { ...ana, phone: null }, [contact('1', 'Kai', '')], 'none'],
+])('%s', (_title, person, contacts, expected) => {
+  const match = matchContact(person, contacts, 'FR');
+  expect(
+    [match.kind, ...[match.contact ?? match.candidates ?? []].flat().map(({ id }) => id)].join(' '),
+  ).toBe(expected);
+});
+
+test.each([
+  ['+44 (0)20 7946 0958', '+442079460958'],
+  ['(+33) 6.39.98.00.01', '+33639980001'],
+  ['Mobile: (202) 555-0143 ext. 12', '2025550143'],
+  ['030/23125 000', '03023125000'],
+  ['202 555 0143 / 202 555 0199', '2025550143'],
+  ['٠٦٣٩٩٨', '063998'],
+  ['＋８１ ３', '+813'],
+  ['555?body=hello&x=1', '555'],
+  ['*21*555#', '21'],
+])('"%s" dials %s', (typed, number) => {
+  expect(dialable(typed)).toBe(number);
+});
+
+test('a vCard escapes the parts of its structured name', () => {
+  const lines = toVCard({ name: 'A\\; B, C', phone: '', email: '' }, 'https://example.com').split('\r\n');
+  expect(lines).toContain('N:;A\\\\\\; B\\, C;;;');
+  expect(lines).toContain('FN:A\\\\; B\\, C');
+  expect(lines.filter((line) => /^(TEL|EMAIL)/.test(line))).toEqual([]);
+});
