@@ -144,8 +144,11 @@ export function stepDictation(state: DictationState, event: DictationEvent): Dic
       // Interim results repeat the whole phrase, so another field needs a fresh take.
       if (!isListening(state) || event.field === (state.queued ?? take)?.field) return { state };
       return begin(state, newTake(event.field, event.words));
-    case 'released':
-      return letGo({ ...state, hint: null, unsplit: null, spellings: [] });
+    case 'released': {
+      // Sent at every keystroke, when there is mostly nothing to let go of and nothing to redraw.
+      const isAtRest = phase === 'idle' && !state.hint && !state.unsplit && state.spellings.length === 0;
+      return isAtRest ? { state } : letGo({ ...state, hint: null, unsplit: null, spellings: [] });
+    }
     case 'backgrounded':
       return letGo(state);
     case 'putBack':

@@ -3,6 +3,7 @@ import { useRef, useState, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 import { goBack } from '@/components/pane';
 import type { Field } from '@/domain/dictation';
+import { captureForm, problemWith } from '@/domain/limits';
 import type { Draft, Gathering, Named, Words } from '@/domain/model';
 import { explain } from '@/domain/refusal';
 import { feel } from '@/services/haptics';
@@ -90,7 +91,9 @@ export function useCapture(
   async function check(): Promise<Capture | null> {
     release();
     setProblem(null);
-    if (!(await draft.form.trigger())) {
+    // The form is asked for its messages only on a failure: redrawing them would hold up the write.
+    if (problemWith(captureForm, draft.current())) {
+      await draft.form.trigger();
       focus(draft.form.getFieldState('name').invalid ? 'name' : 'detail');
       return null;
     }
