@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
   },
   bare: {},
   danger: { backgroundColor: colour.dangerWash, borderWidth: 1, borderColor: colour.edge },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   cell: { flexGrow: 1, maxWidth: '100%' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
 });

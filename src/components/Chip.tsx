@@ -87,5 +87,5 @@ const styles = StyleSheet.create({
     backgroundColor: colour.raised,
   },
   on: { backgroundColor: colour.graphite, borderColor: colour.graphite },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

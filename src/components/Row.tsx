@@ -1,5 +1,6 @@
 import { Children, isValidElement, use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTextRoom } from '@/theme/textRoom';
 import { colour, space } from '@/theme/tokens';
 import { CardSlice } from './Card';
 import { Icon, type IconName } from './Icon';
@@ -34,9 +35,10 @@ export function IconTile({ name }: { name: IconName }): ReactNode {
 export function Row(props: RowProps): ReactNode {
   const { title, isProse, subtitle, icon, leading, children, accessory, isSelected, onPress } = props;
   const isSwiped = use(IsSwiped);
+  const { isCramped } = useTextRoom();
   const content = (
     <>
-      {icon ? <IconTile name={icon} /> : leading}
+      {!isCramped && (icon ? <IconTile name={icon} /> : leading)}
       <View style={styles.words}>
         <Text face={isProse ? 'body' : 'cardTitle'} numberOfLines={isProse ? 0 : 3}>
           {title}
@@ -48,7 +50,7 @@ export function Row(props: RowProps): ReactNode {
         )}
         {children}
       </View>
-      {onPress && !accessory && <Icon name="chevron-forward" size={16} tone="textQuiet" />}
+      {onPress && !accessory && !isCramped && <Icon name="chevron-forward" size={16} tone="textQuiet" />}
     </>
   );
   return (

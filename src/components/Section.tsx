@@ -34,7 +34,7 @@ export function Section({ label, count, onAdd, children }: Props): ReactNode {
 const styles = StyleSheet.create({
   section: { gap: 2 },
   heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: 30, paddingLeft: 2 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   count: {
     paddingHorizontal: 7,
     borderRadius: corner.pill,

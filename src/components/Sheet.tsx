@@ -74,13 +74,7 @@ function Panel({
             <View style={styles.header}>
               {onBack && <RoundButton label="Back" icon="chevron-back" onPress={onBack} />}
               <View style={styles.heading}>
-                <Text
-                  role="heading"
-                  aria-level={2}
-                  face="heading"
-                  numberOfLines={2}
-                  maxFontSizeMultiplier={1.4}
-                >
+                <Text role="heading" aria-level={2} face="heading" numberOfLines={2}>
                   {title}
                 </Text>
                 <Announcement message={news} numberOfLines={2} />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { colour, typeface } from '@/theme/tokens';
+import { colour, TITLE_SCALE_LIMIT, typeface } from '@/theme/tokens';
 
 export type Tone = 'text' | 'textSoft' | 'textQuiet' | 'onGraphite' | 'danger';
 
@@ -13,5 +13,13 @@ interface Props extends TextProps {
 export function Text({ face = 'body', tone = 'text', centred = false, style, ...rest }: Props): ReactNode {
   // Right-to-left names keep their direction and still line up with their neighbours.
   const textAlign = centred ? 'center' : 'left';
-  return <NativeText {...rest} style={[typeface[face], { color: colour[tone], textAlign }, style]} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={
+        face === 'title' || face === 'heading' || face === 'label' ? TITLE_SCALE_LIMIT : 0
+      }
+      {...rest}
+      style={[typeface[face], { color: colour[tone], textAlign }, style]}
+    />
+  );
 }

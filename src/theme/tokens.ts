@@ -59,27 +59,30 @@ export const font = {
   semibold: 'GolosText_600SemiBold',
 } as const;
 
-// Phones scale text by themselves. A browser does so only for sizes in rem.
-const scaled = (points: number): number =>
-  Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points;
+/** Titles are large already, and grow with the system's text size only this far. */
+export const TITLE_SCALE_LIMIT = 1.4;
 
-function face(family: string, points: number, leading: number, letterSpacing = 0): TextStyle {
+// Phones scale text by themselves. A browser does so only for sizes in rem.
+const scaled = (points: number, limit: number): number =>
+  Platform.OS === 'web' ? (`min(${points / 16}rem, ${points * limit}px)` as unknown as number) : points;
+
+function face(family: string, points: number, leading: number, letterSpacing = 0, limit = 5): TextStyle {
   return {
     fontFamily: Platform.OS === 'web' ? `${family}, system-ui, sans-serif` : family,
-    fontSize: scaled(points),
-    lineHeight: scaled(leading),
+    fontSize: scaled(points, limit),
+    lineHeight: scaled(leading, limit),
     letterSpacing,
   };
 }
 
 export const typeface = {
-  title: face(font.semibold, 29, 35, -0.9),
-  heading: face(font.semibold, 21, 27, -0.5),
+  title: face(font.semibold, 29, 35, -0.9, TITLE_SCALE_LIMIT),
+  heading: face(font.semibold, 21, 27, -0.5, TITLE_SCALE_LIMIT),
   cardTitle: face(font.semibold, 17, 22, -0.35),
   input: face(font.regular, 17, 23, -0.2),
   button: face(font.semibold, 15, 19, -0.2),
   body: face(font.regular, 15, 21, -0.1),
   chip: face(font.medium, 14, 18, -0.1),
   caption: face(font.regular, 13, 18),
-  label: { ...face(font.semibold, 11, 15, 1.4), textTransform: 'uppercase' },
+  label: { ...face(font.semibold, 11, 15, 1.4, TITLE_SCALE_LIMIT), textTransform: 'uppercase' },
 } satisfies Record<string, TextStyle>;

@@ -228,15 +228,16 @@ test('a filing chip comes off for one capture only', async ({ app }) => {
 });
 
 for (const [name, viewport, textSize] of [
-  ['a small phone with its keyboard up', { ...SMALL_PHONE, height: 330 }, '100%'],
-  ['a small phone at 200% text', SMALL_PHONE, '200%'],
-  ['a tablet', TABLET, '100%'],
+  ['a small phone with its keyboard up', { ...SMALL_PHONE, height: 330 }, 100],
+  ['a small phone at 200% text', SMALL_PHONE, 200],
+  ['a tablet', TABLET, 100],
 ]) {
   test(`Name and Save are both in view on ${name}, with reduced motion`, async ({ app, page }) => {
     await page.setViewportSize(viewport);
+    await app.setTextSize(textSize);
     await page.emulateMedia({ reducedMotion: 'reduce' });
     await app.open();
-    await page.addStyleTag({ content: `html { font-size: ${textSize} }` });
+
     await app.capture('Ravi', 'Keeps bees', 'Gym');
     await app.openCapture();
     await page.keyboard.type('Rav');

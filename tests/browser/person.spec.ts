@@ -213,3 +213,17 @@ test('a tablet shows list and detail together, and rotating keeps the selection 
     await expect(app.field('Detail')).toHaveValue('Half a tho');
   }
 });
+
+test('Edit does not undo a write that lands just after it opens', async ({ app, page }) => {
+  await app.open();
+  await meet(app, 'Ana');
+  await page.evaluate(() => {
+    const buttons = [...document.querySelectorAll('[role=button]')];
+    buttons.find(({ textContent }) => textContent.endsWith('Add to circle')).click();
+    buttons.find(({ ariaLabel }) => ariaLabel === 'Edit').click();
+  });
+  await app.field('Phone').fill('0123');
+  await expect(page.getByRole('checkbox', { name: 'In my circle' })).toBeChecked();
+  await app.save();
+  expect(await app.sql('SELECT inCircle, phone FROM person')).toEqual([[1, '0123']]);
+});

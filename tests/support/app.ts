@@ -45,6 +45,11 @@ export function drive(page, origin) {
       await page.goto(origin + path);
       await page.getByRole('heading').first().waitFor();
     },
+    /** The browser's own text size setting, which takes hold at the next load. */
+    async setTextSize(percent) {
+      const devtools = await page.context().newCDPSession(page);
+      await devtools.send('Page.setFontSizes', { fontSizes: { standard: (16 * percent) / 100 } });
+    },
     async setHidden(isHidden) {
       await page.evaluate(
         (state) => {

@@ -8,6 +8,7 @@ import { goBack } from '@/components/pane';
 import { Sheet } from '@/components/Sheet';
 import { isListening, type Field } from '@/domain/dictation';
 import { PlacePicker } from '@/features/places/PlacePicker';
+import { useTextRoom } from '@/theme/textRoom';
 import { space } from '@/theme/tokens';
 import { FilingChips, Offers } from './CaptureChips';
 import { MetBefore } from './MetBefore';
@@ -35,6 +36,7 @@ export function CaptureSheet({ start }: { start: CaptureStart }): ReactNode {
   const session = useCapture(start, { name: nameInput, detail: detailInput });
   const { draft, dictation, filing } = session;
   const [isPicking, setIsPicking] = useState(false);
+  const { isCramped } = useTextRoom();
 
   if (isPicking) {
     return (
@@ -56,6 +58,13 @@ export function CaptureSheet({ start }: { start: CaptureStart }): ReactNode {
   });
   const saveFromTap = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): Promise<void> =>
     session.save(pageX ? { x: pageX, y: pageY } : undefined);
+  const addAnother = (
+    <Button
+      label="Save and add another"
+      onPress={session.saveAndAddAnother}
+      style={[styles.another, !isCramped && styles.wide]}
+    />
+  );
   const canDiscard = session.origin !== 'blank' && hasWords(draft.words);
 
   return (
@@ -74,6 +83,7 @@ export function CaptureSheet({ start }: { start: CaptureStart }): ReactNode {
       footer={
         <>
           <Announcement message={session.problem} isError />
+          {isCramped && addAnother}
           <View style={styles.buttons}>
             {dictation.isAvailable && (
               <MicButton
@@ -85,8 +95,13 @@ export function CaptureSheet({ start }: { start: CaptureStart }): ReactNode {
                 }}
               />
             )}
-            <Button label="Save and add another" onPress={session.saveAndAddAnother} style={styles.another} />
-            <Button label="Save" kind="main" onPress={saveFromTap} style={styles.save} />
+            {!isCramped && addAnother}
+            <Button
+              label="Save"
+              kind="main"
+              onPress={saveFromTap}
+              style={isCramped ? styles.wide : styles.save}
+            />
           </View>
         </>
       }
@@ -134,6 +149,7 @@ export function CaptureSheet({ start }: { start: CaptureStart }): ReactNode {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', alignItems: 'stretch', gap: space.sm },
-  another: { flex: 1, paddingHorizontal: space.sm },
+  wide: { flex: 1 },
+  another: { paddingHorizontal: space.sm },
   save: { minWidth: '30%' },
 });

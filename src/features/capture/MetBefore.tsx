@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Strip } from '@/components/Strip';
 import { Text } from '@/components/Text';
@@ -7,6 +7,7 @@ import { Touchable } from '@/components/Touchable';
 import { PersonAvatar } from '@/features/people/PersonRow';
 import { useLive } from '@/state/useLive';
 import type { Acquaintance } from '@/storage/capture';
+import { useTextRoom } from '@/theme/textRoom';
 import { colour, corner, size, space } from '@/theme/tokens';
 
 interface Props {
@@ -18,12 +19,16 @@ interface Props {
 
 export function MetBefore({ typed, placeId, chosen, onToggle }: Props): ReactNode {
   const matches = useLive('findMetBefore', typed, placeId).data ?? [];
-  const room = Math.min(useWindowDimensions().width, size.sheet) - 2 * space.margin;
+  const screen = useTextRoom();
+  const room = Math.min(screen.width, size.sheet) - 2 * space.margin;
   const people = chosen ? [chosen] : matches;
   if (typed.trim() === '' || people.length === 0) return null;
 
   // With several, the next one peeks in from the edge.
-  const width = people.length === 1 ? room : Math.max(room * (people.length === 2 ? 0.49 : 0.4), 130);
+  const width =
+    people.length === 1
+      ? room
+      : Math.min(room * 0.85, Math.max(room * (people.length === 2 ? 0.49 : 0.4), 130 * screen.scale));
   const [tone, softTone] = chosen ? (['onGraphite', 'onGraphite'] as const) : (['text', 'textSoft'] as const);
   return (
     <View style={styles.block}>

@@ -19,7 +19,9 @@ export function EditSheet({ person, onClose }: { person: Profile; onClose(): voi
   const notebook = useNotebook();
   const today = useToday();
   const { control, handleSubmit, formState } = useForm({
-    defaultValues: toPersonForm(person),
+    // A write can land just after the sheet opens. Untouched fields follow it, or Save would undo it.
+    values: toPersonForm(person),
+    resetOptions: { keepDirtyValues: true },
     resolver: zodResolver(personForm(today)),
   });
   const places = useController({ control, name: 'places' }).field;
@@ -50,7 +52,7 @@ export function EditSheet({ person, onClose }: { person: Profile; onClose(): voi
       title="Edit person"
       onSubmit={save}
       onClose={onClose}
-      isDirty={formState.isDirty || photo !== null}
+      isDirty={Object.keys(formState.dirtyFields).length > 0 || photo !== null}
       problem={hasErrors ? 'Not saved yet: check the marked field.' : problem}
       detour={
         isPicking ? { title: 'Choose place', content: picker, onBack: () => setIsPicking(false) } : null

@@ -14,6 +14,7 @@ import { useNotebook } from '@/state/NotebookProvider';
 import { useAttempt } from '@/state/toasts';
 import { useToday } from '@/state/useClock';
 import type { Profile } from '@/storage/people';
+import { useTextRoom } from '@/theme/textRoom';
 import { space } from '@/theme/tokens';
 import { ContactChip } from './ContactChip';
 import { PersonAvatar } from './PersonRow';
@@ -24,6 +25,7 @@ export function PersonCard({ person }: { person: Profile }): ReactNode {
   const notebook = useNotebook();
   const attempt = useAttempt();
   const today = useToday();
+  const { isCramped } = useTextRoom();
   const [isLogging, setIsLogging] = useState(false);
   const birthday = showBirthday(person);
   const facts = [
@@ -34,7 +36,7 @@ export function PersonCard({ person }: { person: Profile }): ReactNode {
   ];
   return (
     <Card>
-      <View style={styles.glance}>
+      <View style={isCramped ? styles.stacked : styles.glance}>
         <PersonAvatar person={person} size={person.photoUri ? 96 : 64} />
         <View style={styles.facts}>
           {facts.filter(Boolean).map((fact, index) => (
@@ -64,5 +66,6 @@ export function PersonCard({ person }: { person: Profile }): ReactNode {
 
 const styles = StyleSheet.create({
   glance: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
-  facts: { flex: 1, gap: 2 },
+  stacked: { gap: space.sm },
+  facts: { flexShrink: 1, gap: 2 },
 });

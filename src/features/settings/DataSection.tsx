@@ -48,9 +48,7 @@ export function DataSection(): ReactNode {
           icon="share-outline"
           title="Export"
           subtitle={
-            job === 'export'
-              ? progress
-              : 'Your notebook is in no cloud backup. An export is your only copy, so make one now and then.'
+            job === 'export' ? progress : 'There is no cloud backup, so an export is your only spare copy.'
           }
           onPress={whenIdle(startExport)}
         />

@@ -60,7 +60,7 @@ export function SettingsScreen(): ReactNode {
         <Row
           icon="qr-code-outline"
           title="My card"
-          subtitle="A code that others scan to save you"
+          subtitle="A code for others to scan"
           onPress={() => router.push('/card')}
         />
       </RowGroup>
