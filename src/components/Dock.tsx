@@ -5,7 +5,7 @@ import { colour, corner, shadow, size, space, typeface } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-export interface DockTab {
+interface DockTab {
   label: string;
   icon: IconName;
   isSelected: boolean;

@@ -4,7 +4,7 @@ import { Button, ButtonRow, type ButtonKind } from './Button';
 import { Dialog, type Question } from './Dialog';
 import { Sheet } from './Sheet';
 
-export const DISCARD_QUESTION: Question = {
+const DISCARD_QUESTION: Question = {
   title: 'Discard your changes?',
   yes: 'Discard',
   no: 'Keep editing',

@@ -57,7 +57,7 @@ export function lastReset(history: Pick<Connect, 'type' | 'occurredOn'>[]): Cale
 
 type Rhythm = Pick<CircleMember, 'rhythmDays' | 'addedToCircleAt' | 'lastConnectAt'>;
 
-export const STATUSES = ['due', 'coming up', 'recent'] as const;
+const STATUSES = ['due', 'coming up', 'recent'] as const;
 export type CircleStatus = (typeof STATUSES)[number];
 
 export function dueOn(member: Rhythm): CalendarDate {

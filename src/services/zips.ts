@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { listContents, subscribe, unzip, zip } from 'react-native-zip-archive';
+import { inBatches } from '@/domain/queue';
 import { Refusal } from '@/domain/refusal';
 import { BROKEN_ZIP, checkTotalSize, JSON_FILE, PHOTO_FOLDER } from '@/domain/zipLayout';
 import { newId } from './ids';
@@ -61,9 +62,9 @@ async function open(picked: File, folder: Directory): Promise<OpenZip> {
       deleteIfThere(unpacked);
       await reporting(onProgress, unpack);
       const destination = photoFolder();
-      for (const { path, name } of photos) {
-        await new File(unpacked, path).move(new File(destination, name), { overwrite: true });
-      }
+      await inBatches(photos, ({ path, name }) =>
+        new File(unpacked, path).move(new File(destination, name), { overwrite: true }),
+      );
     },
     close: () => deleteIfThere(folder),
   };
@@ -79,10 +80,11 @@ export const zips: Zips = {
       const photos = new Directory(contents, PHOTO_FOLDER);
       photos.create({ intermediates: true });
       new File(contents, JSON_FILE).write(json);
-      for (const [index, name] of photoNames.entries()) {
-        await new File(source, name).copy(new File(photos, name));
-        onProgress(index / photoNames.length / 2);
-      }
+      await inBatches(
+        photoNames,
+        (name) => new File(source, name).copy(new File(photos, name)),
+        (fraction) => onProgress(fraction / 2),
+      );
 
       const archive = new File(folder, fileName);
       await reporting(

@@ -6,6 +6,7 @@ import {
   ZipReader,
   ZipWriter,
 } from '@zip.js/zip.js/lib/zip-core-custom.js';
+import { inBatches } from '@/domain/queue';
 import { Refusal } from '@/domain/refusal';
 import { BROKEN_ZIP, checkTotalSize, JSON_FILE, PHOTO_FOLDER } from '@/domain/zipLayout';
 import { readPhoto, writePhoto } from './photoFiles.web';
@@ -35,12 +36,12 @@ export const zips: Zips = {
   async share(fileName, json, photoNames, onProgress) {
     const writer = new ZipWriter(new BlobWriter('application/zip'));
     await writer.add(JSON_FILE, new TextReader(json));
-    for (const [index, name] of photoNames.entries()) {
+    async function addPhoto(name: string): Promise<void> {
       const photo = await readPhoto(name);
       if (!photo) throw new Error(`The photo ${name} is gone.`);
       await writer.add(`${PHOTO_FOLDER}/${name}`, new BlobReader(photo), { level: 0 });
-      onProgress(index / photoNames.length);
     }
+    await inBatches(photoNames, addPhoto, onProgress);
     zips.clearLeftovers();
     lastDownload = URL.createObjectURL(await writer.close());
     Object.assign(document.createElement('a'), { href: lastDownload, download: fileName }).click();
@@ -68,12 +69,12 @@ export const zips: Zips = {
         isEncrypted: entry.encrypted,
       })),
       read,
-      async keepPhotos(photos, onProgress) {
-        for (const [index, { path, name }] of photos.entries()) {
-          await writePhoto(name, new Blob([await read(path)]));
-          onProgress(index / photos.length);
-        }
-      },
+      keepPhotos: (photos, onProgress) =>
+        inBatches(
+          photos,
+          async ({ path, name }) => writePhoto(name, new Blob([await read(path)])),
+          onProgress,
+        ),
       close: () => void reader.close(),
     };
   },

@@ -1,4 +1,4 @@
-import { createQueue } from '@/domain/queue';
+import { createQueue, inBatches } from '@/domain/queue';
 import { newId } from '@/services/ids';
 import { photoFiles } from '@/services/photoFiles';
 import type { Notebook } from '@/storage/notebook';
@@ -11,7 +11,10 @@ export const withPhotoFolder = createQueue();
 
 /** A leftover is harmless, and the next sweep gets it. */
 export async function removePhotos(names: (string | null)[]): Promise<void> {
-  for (const name of names) if (name) await photoFiles.remove(name).catch(() => undefined);
+  await inBatches(
+    names.filter((name) => name !== null),
+    (name) => photoFiles.remove(name).catch(() => undefined),
+  );
 }
 
 /** Replaces a photo by a temporary image, or by none. `write` stores the new name. */
@@ -37,6 +40,9 @@ export function replacePhoto(
 export function sweepPhotos(notebook: Notebook): Promise<void> {
   return withPhotoFolder(async () => {
     const inUse = new Set(await notebook.listPhotoNames());
-    for (const name of await photoFiles.list()) if (!inUse.has(name)) await photoFiles.remove(name);
+    await inBatches(
+      (await photoFiles.list()).filter((name) => !inUse.has(name)),
+      photoFiles.remove,
+    );
   });
 }

@@ -10,6 +10,7 @@ export interface Autosave<Value> {
   flush(): Promise<void>;
   /** Drops whatever is unsaved. */
   abandon(): void;
+  isSaved(): boolean;
   problem: string | null;
 }
 
@@ -48,6 +49,7 @@ export function useAutosave<Value>(
   return {
     problem,
     flush: () => flush(),
+    isSaved: () => unsaved.current === null,
     abandon() {
       unsaved.current = null;
     },

@@ -53,7 +53,7 @@ export const size = {
   sheet: 560,
 } as const;
 
-export const font = {
+const font = {
   regular: 'GolosText_400Regular',
   medium: 'GolosText_500Medium',
   semibold: 'GolosText_600SemiBold',

@@ -227,3 +227,18 @@ test('Edit does not undo a write that lands just after it opens', async ({ app, 
   await app.save();
   expect(await app.sql('SELECT inCircle, phone FROM person')).toEqual([[1, '0123']]);
 });
+
+test('a note that is open twice shows the newer text on both pages', async ({ app }) => {
+  await app.open();
+  await meet(app, 'Ana');
+  await app.tap('Add note');
+  await app.field('Note').fill('Bees');
+  await app.tap('Search');
+  await app.field('Search everything').fill('bees');
+  await app.row('Bees').click();
+  await app.field('Note').fill('Bees and honey');
+  await app.tap('Back');
+  await expect(app.heading('Search')).toBeVisible();
+  await app.tap('Back');
+  await expect(app.field('Note')).toHaveValue('Bees and honey');
+});

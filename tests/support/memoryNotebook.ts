@@ -7,7 +7,7 @@ let loading;
 /** An in-memory SQLite behind the app's connection interface. `connection.before` sees each statement. */
 export async function connectInMemory(bytes?) {
   const { Database } = await (loading ??= initSqlJs());
-  const sqlite = new Database(bytes);
+  const sqlite = new Database(bytes && new Uint8Array(bytes));
   const rows = (sql, params = []) => {
     const statement = sqlite.prepare(sql, params);
     try {

@@ -18,7 +18,7 @@ export const SQL_TAP = `(() => {
   const tap = (window.sqlTap = {
     /** Given each statement's SQL; a returned message becomes its error. */
     fail: window.failSql ?? null,
-    /** Given each statement's SQL and when it was sent, once it has run. */
+    /** Given each statement's SQL and when it was sent and answered. */
     onDone: null,
     exec: (source) => ask('exec', { source }),
     async query(source, params = [], wantsRows = true) {
@@ -36,8 +36,9 @@ export const SQL_TAP = `(() => {
   Worker.prototype.postMessage = function (message) {
     if (!worker) {
       worker = this;
-      worker.addEventListener('message', ({ data }) => {
-        waiting.get(data.id)?.(data);
+      // The app hears first and may redraw at once, so the time comes from the event, not the clock.
+      worker.addEventListener('message', ({ data, timeStamp }) => {
+        waiting.get(data.id)?.(data, timeStamp);
         waiting.delete(data.id);
       });
     }
@@ -48,7 +49,7 @@ export const SQL_TAP = `(() => {
     const error = sql && tap.fail?.(sql);
     if (error) return setTimeout(() => this.dispatchEvent(new MessageEvent('message', { data: { id, error } })));
     const sentAt = performance.now();
-    if (sql && tap.onDone) waiting.set(id, () => tap.onDone?.(sql, sentAt));
+    if (sql && tap.onDone) waiting.set(id, (_, doneAt) => tap.onDone?.(sql, sentAt, doneAt));
     post.call(this, message);
   };
 })()`;

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { Announcement } from '@/components/Announcement';
 import { Button, RoundButton } from '@/components/Button';
@@ -42,6 +42,13 @@ function NoteEditor({ note }: { note: OwnedNote }): ReactNode {
   const resumeSaving = useEffectEvent(() => stranded.delete(id) && autosave.change(body));
   useEffect(() => void resumeSaving(), []);
 
+  // Search can open this note again on top. Typing on an old copy would then overwrite that page's text.
+  const input = useRef<TextInput>(null);
+  const follow = useEffectEvent(
+    (stored: string) => autosave.isSaved() && !input.current?.isFocused() && setBody(stored),
+  );
+  useEffect(() => void follow(note.body), [note.body]);
+
   const remove = (): Promise<void> =>
     confirmDeletion('Delete this note?', 'This can’t be undone.', async () => {
       autosave.abandon();
@@ -63,6 +70,7 @@ function NoteEditor({ note }: { note: OwnedNote }): ReactNode {
           Created {showDate(note.createdAt)}
         </Text>
         <TextInput
+          ref={input}
           aria-label="Note"
           multiline
           autoFocus={note.body === ''}
