@@ -12,3 +12,8 @@ const routes = readdirSync(join(projectRoot, 'src/app'), { recursive: true })
 for (const copy of ['404.html', ...routes.map((route) => join(route, 'index.html'))]) {
   cpSync(join(projectRoot, folder, 'index.html'), join(projectRoot, folder, copy));
 }
+
+cpSync(
+  join(projectRoot, 'node_modules/@expo-google-fonts/golos-text/LICENSE_FONT'),
+  join(projectRoot, folder, 'font-licence.txt'),
+);
