@@ -72,6 +72,8 @@ export function drive(page, origin) {
     async save() {
       await app.tap('Save');
       await expect(button('Save')).toBeHidden();
+      // The address follows a moment later, and a reload before then would open the sheet again.
+      await expect(page).not.toHaveURL(/\/capture/);
     },
     async capture(name, detail = '', place) {
       await app.openCapture();
