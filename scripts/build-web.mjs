@@ -2,8 +2,8 @@ import { cpSync, readdirSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { projectRoot, run } from './run.mjs';
 
-const folder = process.argv[2] ?? 'dist';
-run('expo', ['export', '--platform', 'web', '--output-dir', folder]);
+const [folder = 'dist', ...flags] = process.argv.slice(2);
+run('expo', ['export', '--platform', 'web', '--output-dir', folder, ...flags]);
 
 // The same page stands at every route, so links and reloads work on a server with no rewrite rules.
 const routes = readdirSync(join(projectRoot, 'src/app'), { recursive: true })

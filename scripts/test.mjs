@@ -25,6 +25,7 @@ const stages = {
   web() {
     run('node', ['scripts/build-web.mjs'], headless);
     run('node', ['scripts/build-web.mjs', 'build/stand-ins'], { ...headless, NOTEBOOK_STAND_INS: '1' });
+    run('node', ['scripts/build-web.mjs', 'build/development', '--dev'], headless);
   },
   async browser() {
     run('playwright', ['test'], { CHROMIUM_PATH: await ensureChromium() });

@@ -77,7 +77,9 @@ export function ListPage<Item extends { id: string }>(props: ListPageProps<Item>
           </CardSlice>
         )}
         ListHeaderComponent={<View style={[styles.stack, styles.aboveRows]}>{children}</View>}
-        ListEmptyComponent={<>{live.isError ? <ReadFailure live={live} /> : !live.isPending && empty}</>}
+        ListEmptyComponent={
+          <View>{live.isError ? <ReadFailure live={live} /> : !live.isPending && empty}</View>
+        }
         onEndReached={() => paging?.extend(rows.length)}
         onEndReachedThreshold={1}
         initialNumToRender={10}
