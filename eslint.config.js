@@ -1,3 +1,4 @@
+const { readdirSync } = require('node:fs');
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
@@ -5,6 +6,7 @@ const { defineConfig } = require('eslint/config');
 const LAYERS = [
   'app',
   'features',
+  'entities',
   'widgets',
   'components',
   'state',
@@ -13,6 +15,21 @@ const LAYERS = [
   'theme',
   'domain',
 ];
+
+const LAYER_ZONES = LAYERS.slice(1).map((layer, index) => ({
+  target: `./src/${layer}`,
+  from: LAYERS.slice(0, index + 1).map((above) => `./src/${above}`),
+  message: `Imports point down: ${LAYERS.join(' > ')}.`,
+}));
+
+const FEATURE_ZONES = readdirSync(`${__dirname}/src/features`)
+  .filter((feature) => feature !== 'shell')
+  .map((feature) => ({
+    target: `./src/features/${feature}`,
+    from: './src/features',
+    except: [`./${feature}`],
+    message: 'Only the shell puts features together. What they share belongs in src/entities.',
+  }));
 
 const LEFT_OUT = [
   'axios',
@@ -57,11 +74,7 @@ module.exports = defineConfig([
       'import/no-restricted-paths': [
         'error',
         {
-          zones: LAYERS.slice(1).map((layer, index) => ({
-            target: `./src/${layer}`,
-            from: LAYERS.slice(0, index + 1).map((above) => `./src/${above}`),
-            message: `Imports point down: ${LAYERS.join(' > ')}.`,
-          })),
+          zones: [...LAYER_ZONES, ...FEATURE_ZONES],
         },
       ],
       'no-console': 'error',

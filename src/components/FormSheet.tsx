@@ -19,35 +19,30 @@ interface Props {
   onClose(): void;
   isDirty: boolean;
   problem: string | null;
-  /** Takes the form's place for a moment, such as a picker. */
-  detour?: { title: string; content: ReactNode; onBack(): void } | null;
   extraButton?: ReactNode;
   children: ReactNode;
 }
 
 /** A sheet with one main action, which asks before it loses what was typed. */
 export function FormSheet(props: Props): ReactNode {
-  const { title, submitLabel = 'Save', submitKind = 'main', onSubmit, onClose, isDirty, detour } = props;
+  const { title, submitLabel = 'Save', submitKind = 'main', onSubmit, onClose, isDirty } = props;
   const [isAsking, setIsAsking] = useState(false);
   return (
     <Sheet
-      title={detour?.title ?? title}
-      onBack={detour?.onBack}
+      title={title}
       onClose={isDirty ? () => setIsAsking(true) : onClose}
       asksToClose={isDirty}
       footer={
-        !detour && (
-          <>
-            <Announcement message={props.problem} isError />
-            <ButtonRow>
-              {props.extraButton}
-              <Button label={submitLabel} kind={submitKind} onPress={onSubmit} />
-            </ButtonRow>
-          </>
-        )
+        <>
+          <Announcement message={props.problem} isError />
+          <ButtonRow>
+            {props.extraButton}
+            <Button label={submitLabel} kind={submitKind} onPress={onSubmit} />
+          </ButtonRow>
+        </>
       }
     >
-      {detour?.content ?? props.children}
+      {props.children}
       {isAsking && (
         <Dialog question={DISCARD_QUESTION} onAnswer={(isYes) => (isYes ? onClose() : setIsAsking(false))} />
       )}

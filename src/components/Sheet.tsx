@@ -16,7 +16,7 @@ export interface SheetProps {
   /** A line of news under the title. */
   news?: string | null;
   action?: ReactNode;
-  onBack?: (() => void) | undefined;
+
   onClose(): void;
   /** Closing raises a question, so a swipe leaves the sheet in place. */
   asksToClose?: boolean;
@@ -33,16 +33,7 @@ const DISMISS_SPEED = 900;
 const OFF_SCREEN = 700;
 const SETTLE = { duration: 220, dampingRatio: 1 };
 
-function Panel({
-  title,
-  news,
-  action,
-  onBack,
-  onClose,
-  asksToClose,
-  footer,
-  children,
-}: SheetProps): ReactNode {
+function Panel({ title, news, action, onClose, asksToClose, footer, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(RISE);
   useEffect(() => offset.set(withSpring(0, SETTLE)), [offset]);
@@ -72,7 +63,6 @@ function Panel({
           <View collapsable={false} style={styles.top}>
             <View style={styles.grip} />
             <View style={styles.header}>
-              {onBack && <RoundButton label="Back" icon="chevron-back" onPress={onBack} />}
               <View style={styles.heading}>
                 <Text role="heading" aria-level={2} face="heading" numberOfLines={2}>
                   {title}
@@ -98,7 +88,7 @@ function Panel({
 }
 
 export function Sheet(props: SheetProps): ReactNode {
-  const { title, onBack, onClose, isRoute } = props;
+  const { title, onClose, isRoute } = props;
   const layers = (
     <GestureHandlerRootView>
       <KeyboardSpace>
@@ -110,7 +100,7 @@ export function Sheet(props: SheetProps): ReactNode {
   // In a browser it is the overlay that keeps the focus inside and answers Escape.
   if (isRoute && Platform.OS !== 'web') return layers;
   return (
-    <Overlay label={title} onDismiss={onBack ?? onClose}>
+    <Overlay label={title} onDismiss={onClose}>
       {layers}
     </Overlay>
   );

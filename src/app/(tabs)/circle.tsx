@@ -1,1 +1,1 @@
-export { CircleTab as default } from '@/features/circle/CircleTab';
+export { CircleTab as default } from '@/features/shell/PersonTabs';

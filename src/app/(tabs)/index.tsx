@@ -1,1 +1,1 @@
-export { PeopleTab as default } from '@/features/people/PeopleTab';
+export { PeopleTab as default } from '@/features/shell/PersonTabs';

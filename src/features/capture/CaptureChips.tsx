@@ -2,16 +2,11 @@ import type { ReactNode } from 'react';
 import { Chip, RemovableChip } from '@/components/Chip';
 import { Strip } from '@/components/Strip';
 import { snippet } from '@/domain/snippet';
+import { ChoosePlace } from '@/entities/places/ChoosePlace';
 import type { CaptureSession } from './useCapture';
 
 /** Where this person will be filed. */
-export function FilingChips({
-  session,
-  onChoosePlace,
-}: {
-  session: CaptureSession;
-  onChoosePlace(): void;
-}): ReactNode {
+export function FilingChips({ session }: { session: CaptureSession }): ReactNode {
   const { filing, draft } = session;
   const { gathering, gatheringPlace } = filing;
   const isSamePlace = draft.place?.id === gatheringPlace?.id;
@@ -21,11 +16,10 @@ export function FilingChips({
   };
   return (
     <Strip label="Filed under">
-      <Chip
-        icon="add"
+      <ChoosePlace
         label={gathering || gatheringPlace || draft.place ? 'Place' : 'Choose place'}
-        aria-label="Choose place"
-        onPress={onChoosePlace}
+        onOpen={() => session.dictation.send({ type: 'released' })}
+        onPick={draft.setPlace}
       />
       {draft.place && !isSamePlace && (
         <RemovableChip

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent, type TextInput } from 'react-native';
 import { Announcement } from '@/components/Announcement';
 import { Button } from '@/components/Button';
@@ -7,7 +7,6 @@ import { AS_TYPED, FormField, type FieldProps } from '@/components/Field';
 import { goBack } from '@/components/pane';
 import { Sheet } from '@/components/Sheet';
 import { isListening, type Field } from '@/domain/dictation';
-import { PlacePicker } from '@/features/places/PlacePicker';
 import { useTextRoom } from '@/theme/textRoom';
 import { space } from '@/theme/tokens';
 import { FilingChips, Offers } from './CaptureChips';
@@ -35,21 +34,7 @@ export function CaptureSheet({ start }: { start: CaptureStart }): ReactNode {
   const detailInput = useRef<TextInput>(null);
   const session = useCapture(start, { name: nameInput, detail: detailInput });
   const { draft, dictation, filing } = session;
-  const [isPicking, setIsPicking] = useState(false);
   const { isCramped } = useTextRoom();
-
-  if (isPicking) {
-    return (
-      <Sheet isRoute title="Choose place" onBack={() => setIsPicking(false)} onClose={goBack}>
-        <PlacePicker
-          onPick={(place) => {
-            draft.setPlace(place);
-            setIsPicking(false);
-          }}
-        />
-      </Sheet>
-    );
-  }
 
   const fieldProps = (field: Field): Partial<FieldProps> => ({
     autoFocus: session.field === field,
@@ -136,13 +121,7 @@ export function CaptureSheet({ start }: { start: CaptureStart }): ReactNode {
         enterKeyHint="done"
         onSubmitEditing={() => session.save()}
       />
-      <FilingChips
-        session={session}
-        onChoosePlace={() => {
-          dictation.send({ type: 'released' });
-          setIsPicking(true);
-        }}
-      />
+      <FilingChips session={session} />
     </Sheet>
   );
 }

@@ -4,7 +4,7 @@ import { Icon } from '@/components/Icon';
 import { Strip } from '@/components/Strip';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { PersonAvatar } from '@/features/people/PersonRow';
+import { PersonAvatar } from '@/entities/people/PersonRow';
 import { useLive } from '@/state/useLive';
 import type { Acquaintance } from '@/storage/capture';
 import { useTextRoom } from '@/theme/textRoom';

@@ -7,13 +7,12 @@ import {
   type DictationEvent,
   type DictationState,
   type Field,
-  type SpeechObstacle,
 } from '@/domain/dictation';
 import type { Words } from '@/domain/model';
 import { speech } from '@/services/speech';
 import { useAppPresence } from '@/state/useAppPresence';
-import { useDeviceStatus, type DeviceStatus } from '@/state/useDeviceStatus';
 import { useLive } from '@/state/useLive';
+import { useSpeechObstacle } from '@/state/useSpeechObstacle';
 
 /** How long the recogniser may stay silent in each phase that waits for it. */
 const PATIENCE_MS: Partial<Record<DictationState['phase'], number>> = {
@@ -21,10 +20,6 @@ const PATIENCE_MS: Partial<Record<DictationState['phase'], number>> = {
   stopping: 2_000,
   closing: 1_000,
 };
-
-export function useSpeechObstacle(): DeviceStatus<SpeechObstacle | null> {
-  return useDeviceStatus('speech', speech.findObstacle);
-}
 
 export interface Dictation {
   state: DictationState;

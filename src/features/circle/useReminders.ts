@@ -5,8 +5,8 @@ import { useNotebook } from '@/state/NotebookProvider';
 import { useAttempt } from '@/state/toasts';
 import { useAppPresence } from '@/state/useAppPresence';
 import { useToday } from '@/state/useClock';
+import { useNotificationAccess } from '@/state/useNotificationAccess';
 import { createReminderPlanner } from './reminderPlanning';
-import { useNotificationAccess } from './useNotificationAccess';
 
 /** Planning waits this long after a write, so that the screen has the database first. */
 const AFTER_WRITE_MS = 600;

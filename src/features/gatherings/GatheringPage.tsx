@@ -11,12 +11,12 @@ import { TextSheet } from '@/components/TextSheet';
 import { useDeletion } from '@/components/useDeletion';
 import { isLingering, showGatheringDates } from '@/domain/gatherings';
 import { gatheringName } from '@/domain/limits';
-import { Roster } from '@/features/people/Roster';
+import { practise, useEndGathering } from '@/entities/gatherings/useEndGathering';
+import { Roster } from '@/entities/people/Roster';
 import { useNotebook } from '@/state/NotebookProvider';
 import { useFromClock } from '@/state/useClock';
 import { useLive, usePaging } from '@/state/useLive';
 import type { CountedGathering } from '@/storage/gatherings';
-import { practise, useEndGathering } from './useEndGathering';
 
 function Summary({ gathering }: { gathering: CountedGathering }): ReactNode {
   const { id, name, placeId, placeName, endedAt } = gathering;

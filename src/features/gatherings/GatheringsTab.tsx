@@ -4,10 +4,10 @@ import { TabHeader } from '@/components/Header';
 import { Notice } from '@/components/Notice';
 import { ListPage } from '@/components/Page';
 import { SplitView, type ListProps } from '@/components/SplitView';
+import { GatheringBanner } from '@/entities/gatherings/GatheringBanner';
+import { GatheringRow } from '@/entities/gatherings/GatheringRow';
 import { useLive, usePaging } from '@/state/useLive';
-import { GatheringBanner } from './GatheringBanner';
 import { GatheringPage } from './GatheringPage';
-import { GatheringRow } from './GatheringRow';
 import { StartSheet } from './StartSheet';
 
 function GatheringList({ selectedId, onOpen }: ListProps): ReactNode {

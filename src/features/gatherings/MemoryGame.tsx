@@ -11,7 +11,7 @@ import { goBack } from '@/components/pane';
 import { Text } from '@/components/Text';
 import { dealRounds, isRightName, MIN_PLAYERS, TOO_FEW_PLAYERS, type Round } from '@/domain/memoryGame';
 import { countPeople } from '@/domain/text';
-import { PersonAvatar } from '@/features/people/PersonRow';
+import { PersonAvatar } from '@/entities/people/PersonRow';
 import { feel } from '@/services/haptics';
 import { useLive } from '@/state/useLive';
 import type { Guest } from '@/storage/gatherings';

@@ -2,20 +2,20 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { Chip, Chips, RemovableChip } from '@/components/Chip';
+import { Chips, RemovableChip } from '@/components/Chip';
 import { Dialog } from '@/components/Dialog';
 import { FormField } from '@/components/Field';
 import { FormSheet } from '@/components/FormSheet';
 import { gatheringName } from '@/domain/limits';
 import { MIN_PLAYERS } from '@/domain/memoryGame';
 import type { Named } from '@/domain/model';
-import { PlacePicker } from '@/features/places/PlacePicker';
+import { practise } from '@/entities/gatherings/useEndGathering';
+import { ChoosePlace } from '@/entities/places/ChoosePlace';
 import { useNotebook } from '@/state/NotebookProvider';
 import { useShowToast } from '@/state/toasts';
 import { useLive } from '@/state/useLive';
 import { useSubmit } from '@/state/useSubmit';
 import type { CountedGathering } from '@/storage/gatherings';
-import { practise } from './useEndGathering';
 
 const resolver = zodResolver(z.object({ name: gatheringName }));
 
@@ -26,7 +26,7 @@ export function StartSheet({ onClose }: { onClose(): void }): ReactNode {
   const { control, handleSubmit, getValues, formState } = useForm({ defaultValues: { name: '' }, resolver });
   const { submit, problem } = useSubmit();
   const [place, setPlace] = useState<Named | null>(null);
-  const [step, setStep] = useState<'form' | 'place' | 'endFirst'>('form');
+  const [step, setStep] = useState<'form' | 'endFirst'>('form');
 
   const start = (ending: CountedGathering | null): Promise<void> =>
     submit(async () => {
@@ -42,14 +42,6 @@ export function StartSheet({ onClose }: { onClose(): void }): ReactNode {
     });
   const startOrAsk = handleSubmit(() => (active ? setStep('endFirst') : start(null)));
 
-  const picker = (
-    <PlacePicker
-      onPick={(picked) => {
-        setPlace(picked);
-        setStep('form');
-      }}
-    />
-  );
   return (
     <FormSheet
       title="New gathering"
@@ -58,9 +50,6 @@ export function StartSheet({ onClose }: { onClose(): void }): ReactNode {
       onClose={onClose}
       isDirty={formState.isDirty}
       problem={problem}
-      detour={
-        step === 'place' ? { title: 'Choose place', content: picker, onBack: () => setStep('form') } : null
-      }
     >
       <FormField
         control={control}
@@ -74,7 +63,7 @@ export function StartSheet({ onClose }: { onClose(): void }): ReactNode {
         {place && (
           <RemovableChip icon="location-outline" label={place.name} onRemove={() => setPlace(null)} />
         )}
-        <Chip icon="add" label="Choose place" onPress={() => setStep('place')} />
+        <ChoosePlace onPick={setPlace} />
       </Chips>
       {step === 'endFirst' && active && (
         <Dialog

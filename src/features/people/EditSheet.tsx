@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { Chip, Chips, RemovableChip } from '@/components/Chip';
+import { Chips, RemovableChip } from '@/components/Chip';
 import { AS_TYPED, FormField } from '@/components/Field';
 import { FormSheet } from '@/components/FormSheet';
 import { Section } from '@/components/Section';
 import { personForm, toPersonForm } from '@/domain/personForm';
-import { PlacePicker } from '@/features/places/PlacePicker';
+import { ChoosePlace } from '@/entities/places/ChoosePlace';
 import { useNotebook } from '@/state/NotebookProvider';
 import { replacePhoto } from '@/state/photoKeeping';
 import { useToday } from '@/state/useClock';
@@ -26,7 +26,6 @@ export function EditSheet({ person, onClose }: { person: Profile; onClose(): voi
   });
   const places = useController({ control, name: 'places' }).field;
   const [photo, setPhoto] = usePhotoChoice();
-  const [isPicking, setIsPicking] = useState(false);
   const { submit, problem } = useSubmit();
 
   const save = handleSubmit((form) =>
@@ -37,14 +36,6 @@ export function EditSheet({ person, onClose }: { person: Profile; onClose(): voi
     }),
   );
   const without = (id: string): typeof places.value => places.value.filter((place) => place.id !== id);
-  const picker = (
-    <PlacePicker
-      onPick={(place) => {
-        places.onChange([...without(place.id), place]);
-        setIsPicking(false);
-      }}
-    />
-  );
   const hasErrors = Object.keys(formState.errors).length > 0;
 
   return (
@@ -54,9 +45,6 @@ export function EditSheet({ person, onClose }: { person: Profile; onClose(): voi
       onClose={onClose}
       isDirty={Object.keys(formState.dirtyFields).length > 0 || photo !== null}
       problem={hasErrors ? 'Not saved yet: check the marked field.' : problem}
-      detour={
-        isPicking ? { title: 'Choose place', content: picker, onBack: () => setIsPicking(false) } : null
-      }
     >
       <PhotoField person={person} choice={photo} onChoose={setPhoto} />
       <FormField {...AS_TYPED} control={control} name="name" label="Name" />
@@ -73,7 +61,7 @@ export function EditSheet({ person, onClose }: { person: Profile; onClose(): voi
               onRemove={() => places.onChange(without(id))}
             />
           ))}
-          <Chip icon="add" label="Choose place" onPress={() => setIsPicking(true)} />
+          <ChoosePlace onPick={(place) => places.onChange([...without(place.id), place])} />
         </Chips>
       </Section>
       <RhythmFields control={control} />

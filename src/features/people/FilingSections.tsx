@@ -4,9 +4,8 @@ import { RoundButton } from '@/components/Button';
 import { useAsk } from '@/components/Dialog';
 import { Row, RowGroup } from '@/components/Row';
 import { Section } from '@/components/Section';
-import { Sheet } from '@/components/Sheet';
 import type { Named } from '@/domain/model';
-import { PlacePicker } from '@/features/places/PlacePicker';
+import { PlacePicker } from '@/entities/places/PlacePicker';
 import { useNotebook } from '@/state/NotebookProvider';
 import { useAttempt } from '@/state/toasts';
 import type { Profile } from '@/storage/people';
@@ -17,7 +16,6 @@ export function FilingSections({ person }: { person: Profile }): ReactNode {
   const attempt = useAttempt();
   const ask = useAsk();
   const [isPicking, setIsPicking] = useState(false);
-  const stopPicking = (): void => setIsPicking(false);
 
   function renderLink(kind: 'place' | 'gathering', { id, name }: Named): ReactNode {
     const unlink = kind === 'place' ? notebook.removeFromPlace : notebook.removeFromGathering;
@@ -47,9 +45,10 @@ export function FilingSections({ person }: { person: Profile }): ReactNode {
         </Section>
       )}
       {isPicking && (
-        <Sheet title="Choose place" onClose={stopPicking}>
-          <PlacePicker onPick={({ id }) => notebook.addToPlace(person.id, id).then(stopPicking)} />
-        </Sheet>
+        <PlacePicker
+          onPick={({ id }) => notebook.addToPlace(person.id, id)}
+          onClose={() => setIsPicking(false)}
+        />
       )}
     </>
   );

@@ -7,7 +7,8 @@ import { Text } from '@/components/Text';
 import { nextBirthday, showBirthday } from '@/domain/birthdays';
 import { showDate } from '@/domain/calendar';
 import { showRhythm } from '@/domain/circle';
-import { ConnectSheet } from '@/features/circle/ConnectSheet';
+import { ConnectSheet } from '@/entities/people/ConnectSheet';
+import { PersonAvatar } from '@/entities/people/PersonRow';
 import { contacts } from '@/services/contacts';
 import { openNumber } from '@/services/otherApps';
 import { useNotebook } from '@/state/NotebookProvider';
@@ -17,7 +18,6 @@ import type { Profile } from '@/storage/people';
 import { useTextRoom } from '@/theme/textRoom';
 import { space } from '@/theme/tokens';
 import { ContactChip } from './ContactChip';
-import { PersonAvatar } from './PersonRow';
 
 /** Who this is at a glance, and what can be done about them. */
 export function PersonCard({ person }: { person: Profile }): ReactNode {

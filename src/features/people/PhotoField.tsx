@@ -4,11 +4,11 @@ import { Announcement } from '@/components/Announcement';
 import { Avatar } from '@/components/Avatar';
 import { Chip, Chips } from '@/components/Chip';
 import type { Person } from '@/domain/model';
+import { PersonAvatar } from '@/entities/people/PersonRow';
 import { photoFiles } from '@/services/photoFiles';
 import { pickPhoto } from '@/services/photoPicker';
 import { useSubmit } from '@/state/useSubmit';
 import { space } from '@/theme/tokens';
-import { PersonAvatar } from './PersonRow';
 
 /** Null keeps the stored photo; a null `uri` removes it. */
 export type PhotoChoice = { uri: string | null } | null;

@@ -4,10 +4,10 @@ import { InnerHeader } from '@/components/Header';
 import { Found } from '@/components/Page';
 import { usePane } from '@/components/pane';
 import { useDeletion } from '@/components/useDeletion';
-import { Roster } from '@/features/people/Roster';
+import { Roster } from '@/entities/people/Roster';
+import { KINDS } from '@/entities/places/kinds';
 import { useNotebook } from '@/state/NotebookProvider';
 import { useLive, usePaging } from '@/state/useLive';
-import { KINDS } from './kinds';
 import { PlaceSheet } from './PlaceSheet';
 
 export function PlacePage({ id }: { id: string }): ReactNode {

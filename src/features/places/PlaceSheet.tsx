@@ -3,8 +3,8 @@ import { Choices } from '@/components/Chip';
 import { TextSheet } from '@/components/TextSheet';
 import { placeName } from '@/domain/limits';
 import { PLACE_KINDS, type Place } from '@/domain/model';
+import { KINDS } from '@/entities/places/kinds';
 import { useNotebook } from '@/state/NotebookProvider';
-import { KINDS } from './kinds';
 
 const KIND_OPTIONS = PLACE_KINDS.map((value) => ({ value, label: KINDS[value].label }));
 

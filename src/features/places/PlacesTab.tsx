@@ -4,9 +4,9 @@ import { TabHeader } from '@/components/Header';
 import { Notice } from '@/components/Notice';
 import { ListPage } from '@/components/Page';
 import { SplitView, type ListProps } from '@/components/SplitView';
+import { PlaceRow } from '@/entities/places/PlaceRow';
 import { useLive, usePaging } from '@/state/useLive';
 import { PlacePage } from './PlacePage';
-import { PlaceRow } from './PlaceRow';
 import { PlaceSheet } from './PlaceSheet';
 
 function PlaceList({ selectedId, onOpen }: ListProps): ReactNode {

@@ -9,12 +9,12 @@ import { Section } from '@/components/Section';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import type { SpeechObstacle } from '@/domain/dictation';
-import { useSpeechObstacle } from '@/features/capture/useDictation';
-import { useNotificationAccess } from '@/features/circle/useNotificationAccess';
 import { openSystemSettings } from '@/services/otherApps';
 import { useNotebook } from '@/state/NotebookProvider';
 import { useAttempt } from '@/state/toasts';
 import { useLive } from '@/state/useLive';
+import { useNotificationAccess } from '@/state/useNotificationAccess';
+import { useSpeechObstacle } from '@/state/useSpeechObstacle';
 import { useSubmit } from '@/state/useSubmit';
 import { DataSection } from './DataSection';
 

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
-import { useSpeechObstacle } from '@/features/capture/useDictation';
 import { useReminders } from '@/features/circle/useReminders';
 import { usePhotoRecovery } from '@/features/people/usePhotoRecovery';
 import { onIconShortcut } from '@/services/iconShortcut';
 import { zips } from '@/services/zips';
 import { useNotebook } from '@/state/NotebookProvider';
 import { sweepPhotos } from '@/state/photoKeeping';
+import { useSpeechObstacle } from '@/state/useSpeechObstacle';
 import { installCaptureWidget } from '@/widgets/captureWidget';
 
 /** Long enough for the first capture to be over. */

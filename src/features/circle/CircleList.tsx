@@ -3,19 +3,18 @@ import { TabHeader } from '@/components/Header';
 import { Notice } from '@/components/Notice';
 import { ListPage } from '@/components/Page';
 import { Row, RowGroup } from '@/components/Row';
-import { SplitView, type ListProps } from '@/components/SplitView';
+import type { ListProps } from '@/components/SplitView';
 import { Status, type Dot } from '@/components/Status';
 import { showNextBirthday } from '@/domain/birthdays';
 import { rankCircle, type CircleStatus } from '@/domain/circle';
-import { PersonPage } from '@/features/people/PersonPage';
-import { PersonAvatar } from '@/features/people/PersonRow';
+import { PersonAvatar } from '@/entities/people/PersonRow';
 import { useToday } from '@/state/useClock';
 import { useLive } from '@/state/useLive';
-import { useNotificationAccess } from './useNotificationAccess';
+import { useNotificationAccess } from '@/state/useNotificationAccess';
 
 const DOTS: Record<CircleStatus, Dot> = { due: 'amberDot', 'coming up': 'violetDot', recent: 'greenDot' };
 
-function CircleList({ selectedId, onOpen }: ListProps): ReactNode {
+export function CircleList({ selectedId, onOpen }: ListProps): ReactNode {
   const members = useLive('listCircle');
   const today = useToday();
   const access = useNotificationAccess();
@@ -59,16 +58,5 @@ function CircleList({ selectedId, onOpen }: ListProps): ReactNode {
         </RowGroup>
       )}
     </ListPage>
-  );
-}
-
-export function CircleTab(): ReactNode {
-  return (
-    <SplitView
-      List={CircleList}
-      Detail={PersonPage}
-      hrefOf={(id) => `/person?id=${id}`}
-      placeholder="Choose a friend to log a connect."
-    />
   );
 }

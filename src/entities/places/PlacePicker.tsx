@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Picker, PICKER_LIMIT } from '@/components/Picker';
 import { Row } from '@/components/Row';
+import { Sheet } from '@/components/Sheet';
 import { placeName, problemWith } from '@/domain/limits';
 import type { Named } from '@/domain/model';
 import { hasVisibleText, searchWords, tidyLine, uniqueKey } from '@/domain/text';
@@ -9,7 +10,13 @@ import { useLive } from '@/state/useLive';
 import { useSubmit } from '@/state/useSubmit';
 import { KINDS } from './kinds';
 
-export function PlacePicker({ onPick }: { onPick(place: Named): unknown }): ReactNode {
+interface Props {
+  onPick(place: Named): unknown;
+  onClose(): void;
+}
+
+/** A sheet of its own, laid over whatever asked for a place. It closes once `onPick` has succeeded. */
+export function PlacePicker({ onPick, onClose }: Props): ReactNode {
   const notebook = useNotebook();
   const [query, setQuery] = useState('');
   const { submit, problem } = useSubmit();
@@ -25,6 +32,7 @@ export function PlacePicker({ onPick }: { onPick(place: Named): unknown }): Reac
     submit(async () => {
       const place = await find();
       await onPick({ id: place.id, name: place.name });
+      onClose();
     });
   const pickTyped = (): Promise<void> => pick(() => notebook.findOrAddPlace(name));
   // Return takes the best match, read afresh because the rows can be a keystroke behind.
@@ -35,25 +43,27 @@ export function PlacePicker({ onPick }: { onPick(place: Named): unknown }): Reac
     });
 
   return (
-    <Picker
-      label="Find or add a place"
-      query={query}
-      onQuery={setQuery}
-      onSubmit={() => name && !tooLong && pickBest()}
-      problem={tooLong ?? problem}
-      empty={!name && found?.length === 0 && 'Type a name to add your first place.'}
-    >
-      {places.map((place) => (
-        <Row
-          key={place.id}
-          icon={KINDS[place.kind].icon}
-          title={place.name}
-          onPress={() => pick(() => place)}
-        />
-      ))}
-      {!!name && !tooLong && exact.length === 0 && (
-        <Row icon="add" title={`Add ${name}`} onPress={pickTyped} />
-      )}
-    </Picker>
+    <Sheet title="Choose place" onClose={onClose}>
+      <Picker
+        label="Find or add a place"
+        query={query}
+        onQuery={setQuery}
+        onSubmit={() => name && !tooLong && pickBest()}
+        problem={tooLong ?? problem}
+        empty={!name && found?.length === 0 && 'Type a name to add your first place.'}
+      >
+        {places.map((place) => (
+          <Row
+            key={place.id}
+            icon={KINDS[place.kind].icon}
+            title={place.name}
+            onPress={() => pick(() => place)}
+          />
+        ))}
+        {!!name && !tooLong && exact.length === 0 && (
+          <Row icon="add" title={`Add ${name}`} onPress={pickTyped} />
+        )}
+      </Picker>
+    </Sheet>
   );
 }

@@ -1,8 +1,8 @@
 import { notifications } from '@/services/notifications';
 import type { NotificationAccess } from '@/services/notifications.types';
 import { openSystemSettings } from '@/services/otherApps';
-import { useAttempt } from '@/state/toasts';
-import { useDeviceStatus, type DeviceStatus } from '@/state/useDeviceStatus';
+import { useAttempt } from './toasts';
+import { useDeviceStatus, type DeviceStatus } from './useDeviceStatus';
 
 const EXPLANATIONS: Record<NotificationAccess, string> = {
   granted: 'Allowed',

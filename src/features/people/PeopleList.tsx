@@ -1,23 +1,25 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { TabHeader } from '@/components/Header';
 import { Notice } from '@/components/Notice';
 import { ListPage } from '@/components/Page';
-import { SplitView, type ListProps } from '@/components/SplitView';
+import type { ListProps } from '@/components/SplitView';
 import { showWeekday } from '@/domain/calendar';
-import { GatheringBanner } from '@/features/gatherings/GatheringBanner';
-import { SearchField } from '@/features/search/SearchField';
-import { SearchResults } from '@/features/search/SearchResults';
+import { GatheringBanner } from '@/entities/gatherings/GatheringBanner';
+import { PersonRow } from '@/entities/people/PersonRow';
 import { useToday } from '@/state/useClock';
 import { useLive, usePaging } from '@/state/useLive';
-import { PersonPage } from './PersonPage';
-import { PersonRow } from './PersonRow';
 
-function PeopleList({ selectedId, onOpen }: ListProps): ReactNode {
+interface Props extends ListProps {
+  searchField: ReactNode;
+  /** Shown in place of the list while something is searched for. */
+  searchResults: ReactNode;
+}
+
+export function PeopleList({ selectedId, onOpen, searchField, searchResults }: Props): ReactNode {
   const paging = usePaging();
   const people = useLive('listPeople', paging.limit);
   const today = useToday();
-  const [query, setQuery] = useState('');
-  const isSearching = query.trim() !== '';
+  const isSearching = !!searchResults;
   return (
     <ListPage
       live={people}
@@ -28,7 +30,7 @@ function PeopleList({ selectedId, onOpen }: ListProps): ReactNode {
       )}
       empty={
         isSearching ? (
-          <SearchResults query={query} onOpenPerson={onOpen} />
+          searchResults
         ) : (
           <Notice
             icon="people-outline"
@@ -39,19 +41,8 @@ function PeopleList({ selectedId, onOpen }: ListProps): ReactNode {
       }
     >
       <TabHeader label={showWeekday(today)} title="People" />
-      <SearchField query={query} onChange={setQuery} />
+      {searchField}
       {!isSearching && <GatheringBanner />}
     </ListPage>
-  );
-}
-
-export function PeopleTab(): ReactNode {
-  return (
-    <SplitView
-      List={PeopleList}
-      Detail={PersonPage}
-      hrefOf={(id) => `/person?id=${id}`}
-      placeholder="Choose someone to see what you’ve kept."
-    />
   );
 }
