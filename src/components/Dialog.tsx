@@ -1,8 +1,19 @@
-import { createContext, use, useState, type ReactNode } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ContextType,
+  type ReactNode,
+} from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colour, corner, shadow, space } from '@/theme/tokens';
 import { Button, ButtonRow } from './Button';
-import { Overlay, Scrim } from './Overlay';
+import { Layer, LayerToasts } from './layers/Layer';
 import { Text } from './Text';
 
 export interface Question {
@@ -13,20 +24,28 @@ export interface Question {
   isDestructive?: boolean;
 }
 
-/** Inside a sheet, render this directly: iOS presents a dialog only from the topmost layer. */
-export function Dialog({
-  question,
-  onAnswer,
-}: {
+interface Asking {
+  key: number;
   question: Question;
-  onAnswer(isYes: boolean): void;
-}): ReactNode {
-  const { title, body, yes, no = 'Cancel', isDestructive } = question;
+  /** The page that asked. The question waits while another is in view. */
+  page: ContextType<typeof NavigationContext>;
+  resolve(isYes: boolean): void;
+}
+
+function Dialog({ asking, onAnswer }: { asking: Asking; onAnswer(isYes: boolean): void }): ReactNode {
+  const { title, body, yes, no = 'Cancel', isDestructive } = asking.question;
+  const { top, bottom } = useSafeAreaInsets();
   const decline = (): void => onAnswer(false);
+  useEffect(() => asking.page?.addListener('beforeRemove', decline));
   return (
-    <Overlay label={title} onDismiss={decline}>
-      <View style={styles.stage}>
-        <ScrollView accessibilityViewIsModal style={styles.box} contentContainerStyle={styles.content}>
+    <Layer label={title} onDismiss={decline}>
+      <View style={[styles.stage, { marginTop: top, marginBottom: bottom }]}>
+        <LayerToasts />
+        <ScrollView
+          keyboardShouldPersistTaps="always"
+          style={styles.box}
+          contentContainerStyle={styles.content}
+        >
           <Text role="heading" aria-level={2} face="heading">
             {title}
           </Text>
@@ -36,41 +55,64 @@ export function Dialog({
             <Button label={yes} kind={isDestructive ? 'danger' : 'main'} onPress={() => onAnswer(true)} />
           </ButtonRow>
         </ScrollView>
-        <Scrim onPress={decline} />
       </View>
-    </Overlay>
+    </Layer>
   );
 }
 
-type Ask = (question: Question) => Promise<boolean>;
+const PutQuestion = createContext<(asking: Omit<Asking, 'key'>) => void>(({ resolve }) => resolve(false));
 
-const AskContext = createContext<Ask>(() => Promise.resolve(false));
-
+/** A second question lies over the first, and each gets its own answer once it has gone. */
 export function DialogProvider({ children }: { children: ReactNode }): ReactNode {
-  const [open, setOpen] = useState<{ question: Question; resolve(isYes: boolean): void } | null>(null);
-  const [ask] = useState((): Ask => (question) => new Promise((resolve) => setOpen({ question, resolve })));
+  const [open, setOpen] = useState<Asking[]>([]);
+  const count = useRef(0);
+  const answers = useRef(new Map<Asking, boolean>());
+  const put = useCallback((asking: Omit<Asking, 'key'>) => {
+    const key = count.current++;
+    setOpen((others) => [...others, { ...asking, key }]);
+  }, []);
+  useEffect(() => {
+    for (const [asking, isYes] of answers.current) {
+      if (open.includes(asking)) continue;
+      answers.current.delete(asking);
+      asking.resolve(isYes);
+    }
+  }, [open]);
   return (
-    <AskContext value={ask}>
+    <PutQuestion value={put}>
       {children}
-      {open && (
-        <Dialog
-          question={open.question}
-          onAnswer={(isYes) => {
-            setOpen(null);
-            open.resolve(isYes);
-          }}
-        />
-      )}
-    </AskContext>
+      {open.map((asking) => (
+        <NavigationContext key={asking.key} value={asking.page}>
+          <Dialog
+            asking={asking}
+            onAnswer={(isYes) => {
+              answers.current.set(asking, isYes);
+              setOpen((all) => all.filter((other) => other !== asking));
+            }}
+          />
+        </NavigationContext>
+      ))}
+    </PutQuestion>
   );
 }
 
-export const useAsk = (): Ask => use(AskContext);
+export function useAsk(): (question: Question) => Promise<boolean> {
+  const put = use(PutQuestion);
+  const page = use(NavigationContext);
+  return (question) =>
+    // A page that has been left, such as a note whose last save failed, asks wherever the user now is.
+    new Promise((resolve) => put({ question, page: page?.isFocused() ? page : undefined, resolve }));
+}
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.margin },
+  stage: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: space.margin,
+    pointerEvents: 'box-none',
+  },
   box: {
-    zIndex: 1,
     flexGrow: 0,
     width: '100%',
     maxWidth: 400,

@@ -1,4 +1,4 @@
-import { useId, useState, type ReactNode, type Ref } from 'react';
+import { useId, useLayoutEffect, useState, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
 import { colour, corner, size, space, typeface } from '@/theme/tokens';
@@ -22,6 +22,26 @@ export interface FieldProps extends TextInputProps {
 export const AS_TYPED = { autoCorrect: false, spellCheck: false, autoCapitalize: 'words' } as const;
 
 const isWeb = Platform.OS === 'web';
+
+/**
+ * A layer's props arrive one render after a key. A field that was drawn with the old text in between
+ * would be set back to it and lose its cursor, so for that one render it shows what was typed.
+ */
+function useEcho({ value, onChangeText }: TextInputProps): TextInputProps {
+  const [echo, setEcho] = useState<string | null>(null);
+  useLayoutEffect(() => {
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- joins the render that the layer asks for
+    if (echo !== null) setEcho(null);
+  }, [echo]);
+  if (value === undefined) return {};
+  return {
+    value: echo ?? value,
+    onChangeText(text) {
+      setEcho(text);
+      onChangeText?.(text);
+    },
+  };
+}
 
 export function Field({
   label,
@@ -64,6 +84,7 @@ export function Field({
           submitBehavior={input.multiline ? 'newline' : 'submit'}
           {...(isWeb && webProps)}
           {...input}
+          {...useEcho(input)}
           onFocus={(event) => {
             setHasFocus(true);
             input.onFocus?.(event);

@@ -1,7 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Announcement } from './Announcement';
 import { Button, ButtonRow, type ButtonKind } from './Button';
-import { Dialog, type Question } from './Dialog';
+import { useAsk, type Question } from './Dialog';
 import { Sheet } from './Sheet';
 
 const DISCARD_QUESTION: Question = {
@@ -26,11 +26,14 @@ interface Props {
 /** A sheet with one main action, which asks before it loses what was typed. */
 export function FormSheet(props: Props): ReactNode {
   const { title, submitLabel = 'Save', submitKind = 'main', onSubmit, onClose, isDirty } = props;
-  const [isAsking, setIsAsking] = useState(false);
+  const ask = useAsk();
+  async function askToClose(): Promise<void> {
+    if (await ask(DISCARD_QUESTION)) onClose();
+  }
   return (
     <Sheet
       title={title}
-      onClose={isDirty ? () => setIsAsking(true) : onClose}
+      onClose={isDirty ? askToClose : onClose}
       asksToClose={isDirty}
       footer={
         <>
@@ -43,9 +46,6 @@ export function FormSheet(props: Props): ReactNode {
       }
     >
       {props.children}
-      {isAsking && (
-        <Dialog question={DISCARD_QUESTION} onAnswer={(isYes) => (isYes ? onClose() : setIsAsking(false))} />
-      )}
     </Sheet>
   );
 }

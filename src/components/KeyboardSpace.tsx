@@ -1,9 +1,15 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/theme/tokens';
 
-/** Fills the screen down to the keyboard. Edge-to-edge Android does not resize the window for it either. */
+export { KeyboardProvider } from 'react-native-keyboard-controller';
+
+/**
+ * Fills the screen down to the keyboard, also one that was up already.
+ * Edge-to-edge Android does not resize the window for it either.
+ */
 export function KeyboardSpace({ children }: { children: ReactNode }): ReactNode {
   // The keyboard covers the home bar, so the room left for that is given back.
   const homeBar = Math.max(0, useSafeAreaInsets().bottom - space.md);
@@ -14,4 +20,4 @@ export function KeyboardSpace({ children }: { children: ReactNode }): ReactNode 
   );
 }
 
-const styles = StyleSheet.create({ space: { flex: 1 } });
+const styles = StyleSheet.create({ space: { flex: 1, pointerEvents: 'box-none' } });

@@ -1,5 +1,7 @@
 import { useSyncExternalStore, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+
+export { Fragment as KeyboardProvider } from 'react';
 
 function subscribe(onChange: () => void): () => void {
   const listening = new AbortController();
@@ -17,5 +19,7 @@ function keyboardHeight(): number {
 /** Safari lays its keyboard over the page instead of shrinking it. */
 export function KeyboardSpace({ children }: { children: ReactNode }): ReactNode {
   const paddingBottom = useSyncExternalStore(subscribe, keyboardHeight);
-  return <View style={{ flex: 1, paddingBottom }}>{children}</View>;
+  return <View style={[styles.space, { paddingBottom }]}>{children}</View>;
 }
+
+const styles = StyleSheet.create({ space: { flex: 1, pointerEvents: 'box-none' } });

@@ -4,7 +4,7 @@ import { useTextRoom } from '@/theme/textRoom';
 import { colour, space } from '@/theme/tokens';
 import { CardSlice } from './Card';
 import { Icon, type IconName } from './Icon';
-import { IsSwiped } from './SwipeToDelete';
+import { IsSwiped } from './SwipeRow';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

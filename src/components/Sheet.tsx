@@ -1,14 +1,14 @@
 import { useEffect, type ReactNode } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useTextRoom } from '@/theme/textRoom';
 import { colour, corner, shadow, size, space } from '@/theme/tokens';
 import { Announcement } from './Announcement';
 import { RoundButton } from './Button';
-import { KeyboardSpace } from './KeyboardSpace';
-import { Overlay, Scrim } from './Overlay';
+import { Layer, LayerToasts } from './layers/Layer';
 import { Text } from './Text';
 
 export interface SheetProps {
@@ -20,7 +20,7 @@ export interface SheetProps {
   onClose(): void;
   /** Closing raises a question, so a swipe leaves the sheet in place. */
   asksToClose?: boolean;
-  /** The sheet is a route's whole screen, which on a phone is modal already. */
+  /** The sheet is a route's whole screen. */
   isRoute?: boolean;
   /** Stays in view above the keyboard. */
   footer?: ReactNode;
@@ -35,6 +35,7 @@ const SETTLE = { duration: 220, dampingRatio: 1 };
 
 function Panel({ title, news, action, onClose, asksToClose, footer, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const { isCramped } = useTextRoom();
   const offset = useSharedValue(RISE);
   useEffect(() => offset.set(withSpring(0, SETTLE)), [offset]);
   const position = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
@@ -54,11 +55,8 @@ function Panel({ title, news, action, onClose, asksToClose, footer, children }: 
 
   return (
     <View style={[styles.stage, { paddingTop: insets.top + space.sm }]}>
-      <Animated.View
-        accessibilityViewIsModal
-        onAccessibilityEscape={onClose}
-        style={[styles.panel, { paddingBottom: Math.max(insets.bottom, space.md) }, position]}
-      >
+      <LayerToasts />
+      <Animated.View style={[styles.panel, { paddingBottom: Math.max(insets.bottom, space.md) }, position]}>
         <GestureDetector gesture={drag}>
           <View collapsable={false} style={styles.top}>
             <View style={styles.grip} />
@@ -67,11 +65,12 @@ function Panel({ title, news, action, onClose, asksToClose, footer, children }: 
                 <Text role="heading" aria-level={2} face="heading" numberOfLines={2}>
                   {title}
                 </Text>
-                <Announcement message={news} numberOfLines={2} />
+                {!isCramped && <Announcement message={news} />}
               </View>
               {action}
               <RoundButton label="Close" icon="close" onPress={onClose} />
             </View>
+            {isCramped && <Announcement message={news} />}
           </View>
         </GestureDetector>
         <ScrollView
@@ -89,25 +88,15 @@ function Panel({ title, news, action, onClose, asksToClose, footer, children }: 
 
 export function Sheet(props: SheetProps): ReactNode {
   const { title, onClose, isRoute } = props;
-  const layers = (
-    <GestureHandlerRootView>
-      <KeyboardSpace>
-        <Panel {...props} />
-        <Scrim onPress={onClose} />
-      </KeyboardSpace>
-    </GestureHandlerRootView>
-  );
-  // In a browser it is the overlay that keeps the focus inside and answers Escape.
-  if (isRoute && Platform.OS !== 'web') return layers;
   return (
-    <Overlay label={title} onDismiss={onClose}>
-      {layers}
-    </Overlay>
+    <Layer label={title} onDismiss={onClose} isRoute={isRoute}>
+      <Panel {...props} />
+    </Layer>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', zIndex: 1, pointerEvents: 'box-none' },
+  stage: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', pointerEvents: 'box-none' },
   panel: {
     flexShrink: 1,
     width: '100%',
@@ -120,7 +109,7 @@ const styles = StyleSheet.create({
   top: { paddingHorizontal: space.margin, paddingTop: 6, paddingBottom: space.xs },
   grip: { alignSelf: 'center', width: 36, height: 4, borderRadius: 2, backgroundColor: colour.line },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: 52 },
-  heading: { flex: 1 },
+  heading: { flex: 1, minWidth: 0 },
   scroll: { flexGrow: 0 },
   body: { gap: 10, paddingHorizontal: space.margin, paddingVertical: space.xs },
   footer: { gap: space.sm, paddingHorizontal: space.margin, paddingTop: space.sm },

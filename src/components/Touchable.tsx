@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { size } from '@/theme/tokens';
+import { useSteadyPress } from './bounce';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
@@ -10,7 +11,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   children: ReactNode;
 }
 
-/** Everything that can be tapped: big enough for a thumb, and shows that it is pressed. */
+/** Everything that can be tapped: big enough for a thumb, shows that it is pressed, and ignores a bounce. */
 export function Touchable({
   style,
   pressedStyle = styles.pressed,
@@ -22,6 +23,7 @@ export function Touchable({
       role="button"
       {...(isOn !== undefined && { 'aria-pressed': isOn, accessibilityState: { selected: isOn } })}
       {...rest}
+      {...useSteadyPress(rest)}
       style={({ pressed }) => [
         styles.target,
         style,

@@ -1,10 +1,30 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { expect } from '@playwright/test';
 import { SQL_TAP } from './sqlTap';
 
 const startsWith = (text) => new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\/]/g, '\\$&')}`);
 
+/** A little longer than the time in which the app takes a second tap for a bounce. */
+const PAST_A_BOUNCE_MS = 370;
+const paced = new WeakSet();
+
+/** Makes every `click()` keep a person's pace. `dblclick()`, `page.mouse` and `page.touchscreen` do not wait. */
+function paceClicks(page) {
+  const locators = Object.getPrototypeOf(page.locator('body'));
+  if (paced.has(locators)) return;
+  paced.add(locators);
+  const { click } = locators;
+  let clickedAt = -Infinity;
+  locators.click = async function (options) {
+    await sleep(Math.max(0, clickedAt + PAST_A_BOUNCE_MS - performance.now()));
+    await click.call(this, options);
+    clickedAt = performance.now();
+  };
+}
+
 /** The app as a person sees it: things by role and name, and the common errands. */
 export function drive(page, origin) {
+  paceClicks(page);
   const button = (name) => page.getByRole('button', { name, exact: true });
   const field = (name) => page.getByRole('textbox', { name, exact: true });
   const app = {

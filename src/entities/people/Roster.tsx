@@ -4,7 +4,7 @@ import { Button, ButtonRow } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { ListPage } from '@/components/Page';
 import { Section } from '@/components/Section';
-import { SwipeToDelete } from '@/components/SwipeToDelete';
+import { SwipeRow } from '@/components/SwipeRow';
 import type { PersonSummary } from '@/domain/model';
 import { countPeople } from '@/domain/text';
 import { useAttempt } from '@/state/toasts';
@@ -36,13 +36,13 @@ export function Roster<Member extends PersonSummary>(props: Props<Member>): Reac
         items={people.data}
         paging={paging}
         renderRow={(person) => (
-          <SwipeToDelete label="Take out" onDelete={() => attempt(() => onRemove(person))}>
+          <SwipeRow label="Take out" onDelete={() => attempt(() => onRemove(person))}>
             <PersonRow
               person={person}
               remark={remarkOn?.(person)}
               onPress={() => router.push(`/person?id=${person.id}`)}
             />
-          </SwipeToDelete>
+          </SwipeRow>
         )}
         empty={
           <Notice icon="people-outline" title="No one here yet." body="People you add here will be listed." />

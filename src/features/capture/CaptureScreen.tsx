@@ -7,7 +7,7 @@ import { Sheet } from '@/components/Sheet';
 import { readCaptureLink } from '@/domain/captureLink';
 import { LIMITS } from '@/domain/limits';
 import { useNotebook } from '@/state/NotebookProvider';
-import { useShowToast } from '@/state/toasts';
+import { useOfferUndo } from '@/state/toasts';
 import type { Notebook } from '@/storage/notebook';
 import { CaptureSheet } from './CaptureSheet';
 import type { CaptureStart } from './useCapture';
@@ -45,8 +45,8 @@ async function prepare(notebook: Notebook, params: Params): Promise<CaptureStart
 export function CaptureScreen(): ReactNode {
   const params = useLocalSearchParams<Params>();
   const notebook = useNotebook();
-  const showToast = useShowToast();
-  useEffect(() => showToast(null), [showToast]);
+  const offerUndo = useOfferUndo();
+  useEffect(() => offerUndo(null), [offerUndo]);
   // Read once, not live: from here on the sheet's words are the user's.
   const start = useQuery({ queryKey: ['captureStart', params], queryFn: () => prepare(notebook, params) });
 

@@ -1,5 +1,5 @@
 import { useRef, type ReactNode } from 'react';
-import { StyleSheet, View, type GestureResponderEvent, type TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { Announcement } from '@/components/Announcement';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
@@ -41,8 +41,6 @@ export function CaptureSheet({ start }: { start: CaptureStart }): ReactNode {
     onFocus: () => session.noteFocus(field),
     onChangeText: (text) => session.type(field, text),
   });
-  const saveFromTap = ({ nativeEvent: { pageX, pageY } }: GestureResponderEvent): Promise<void> =>
-    session.save(pageX ? { x: pageX, y: pageY } : undefined);
   const addAnother = (
     <Button
       label="Save and add another"
@@ -84,7 +82,7 @@ export function CaptureSheet({ start }: { start: CaptureStart }): ReactNode {
             <Button
               label="Save"
               kind="main"
-              onPress={saveFromTap}
+              onPress={session.save}
               style={isCramped ? styles.wide : styles.save}
             />
           </View>

@@ -8,7 +8,7 @@ import type { Draft, Gathering, Named, Words } from '@/domain/model';
 import { explain } from '@/domain/refusal';
 import { feel } from '@/services/haptics';
 import { useNotebook } from '@/state/NotebookProvider';
-import { useAttempt, useShowToast, type Toast } from '@/state/toasts';
+import { useOfferUndo } from '@/state/toasts';
 import type { Acquaintance, Capture, Receipt } from '@/storage/capture';
 import { useDictation, type Dictation } from './useDictation';
 import { blankDraft, hasWords, useDraft, type DraftEditor } from './useDraft';
@@ -39,7 +39,7 @@ export interface CaptureSession {
   noteFocus(field: Field): void;
   type(field: Field, text: string): void;
   toggleMetAgain(person: Acquaintance): void;
-  save(tappedAt?: Toast['tappedAt']): Promise<void>;
+  save(): Promise<void>;
   saveAndAddAnother(): Promise<void>;
   undo(): Promise<void>;
   resume(draft: Draft): void;
@@ -56,8 +56,7 @@ export function useCapture(
   inputs: Record<Field, RefObject<TextInput | null>>,
 ): CaptureSession {
   const notebook = useNotebook();
-  const showToast = useShowToast();
-  const attempt = useAttempt();
+  const offerUndo = useOfferUndo();
   const draft = useDraft(start.draft, start.otherDrafts);
   const filing = useFiling(start.gathering);
   const [origin, setOrigin] = useState(start.origin);
@@ -116,15 +115,14 @@ export function useCapture(
     }
   }
 
-  function leaveWith(saved: Receipt, tappedAt: Toast['tappedAt']): void {
+  function leaveWith(saved: Receipt): void {
     const gatheringId = start.gathering?.id ?? '';
     const undoAndReopen = async (): Promise<void> => {
       await notebook.undoCapture(saved);
       router.push({ pathname: '/capture', params: { draftId: saved.draft.id, gatheringId } });
     };
-    const action = { label: 'Undo', onPress: () => attempt(undoAndReopen, 'Couldn’t undo') };
     goBack();
-    showToast({ message: savedMessage(saved), action, tappedAt });
+    offerUndo({ message: savedMessage(saved), undo: undoAndReopen });
   }
 
   function resume(earlier: Draft): void {
@@ -162,14 +160,14 @@ export function useCapture(
       }
       focus(metAgain ? 'name' : 'detail');
     },
-    async save(tappedAt) {
+    async save() {
       if (isSaving.current) return;
       isSaving.current = true;
       // After a run of people, Save on the empty form means "done".
       const isDone = handedOver.current !== null && !hasWords(draft.current());
       const capture = isDone ? null : await check();
       const saved = isDone ? await handedOver.current?.saved : capture && (await store(capture));
-      if (saved) leaveWith(saved, tappedAt);
+      if (saved) leaveWith(saved);
       else isSaving.current = false;
     },
     async saveAndAddAnother() {

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Announcement } from '@/components/Announcement';
 import { Button } from '@/components/Button';
@@ -13,6 +13,7 @@ import { dealRounds, isRightName, MIN_PLAYERS, TOO_FEW_PLAYERS, type Round } fro
 import { countPeople } from '@/domain/text';
 import { PersonAvatar } from '@/entities/people/PersonRow';
 import { feel } from '@/services/haptics';
+import { useOfferUndo } from '@/state/toasts';
 import { useLive } from '@/state/useLive';
 import type { Guest } from '@/storage/gatherings';
 import { space } from '@/theme/tokens';
@@ -83,6 +84,9 @@ function Game({ guests }: { guests: Guest[] }): ReactNode {
 
 export function MemoryGame({ id }: { id: string }): ReactNode {
   const guests = useLive('listGuests', id, EVERYONE);
+  const offerUndo = useOfferUndo();
+  // It would give a name away, and could take a player out of the game.
+  useEffect(() => offerUndo(null), [offerUndo]);
   return (
     <Found live={useLive('getGathering', id)} what="gathering">
       {(gathering) => (

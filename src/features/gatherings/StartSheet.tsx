@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { Chips, RemovableChip } from '@/components/Chip';
-import { Dialog } from '@/components/Dialog';
+import { useAsk } from '@/components/Dialog';
 import { FormField } from '@/components/Field';
 import { FormSheet } from '@/components/FormSheet';
 import { gatheringName } from '@/domain/limits';
@@ -22,11 +22,11 @@ const resolver = zodResolver(z.object({ name: gatheringName }));
 export function StartSheet({ onClose }: { onClose(): void }): ReactNode {
   const notebook = useNotebook();
   const showToast = useShowToast();
+  const ask = useAsk();
   const active = useLive('getActiveGathering').data;
   const { control, handleSubmit, getValues, formState } = useForm({ defaultValues: { name: '' }, resolver });
   const { submit, problem } = useSubmit();
   const [place, setPlace] = useState<Named | null>(null);
-  const [step, setStep] = useState<'form' | 'endFirst'>('form');
 
   const start = (ending: CountedGathering | null): Promise<void> =>
     submit(async () => {
@@ -40,7 +40,11 @@ export function StartSheet({ onClose }: { onClose(): void }): ReactNode {
       const action = { label: 'Practise names', onPress: () => practise(ending.id) };
       showToast({ message: `${ending.name} has ended`, action });
     });
-  const startOrAsk = handleSubmit(() => (active ? setStep('endFirst') : start(null)));
+  const startOrAsk = handleSubmit(async () => {
+    if (!active) return start(null);
+    const body = 'Only one gathering can be active at a time.';
+    if (await ask({ title: `End ${active.name} first?`, body, yes: 'End it and start' })) await start(active);
+  });
 
   return (
     <FormSheet
@@ -65,19 +69,6 @@ export function StartSheet({ onClose }: { onClose(): void }): ReactNode {
         )}
         <ChoosePlace onPick={setPlace} />
       </Chips>
-      {step === 'endFirst' && active && (
-        <Dialog
-          question={{
-            title: `End ${active.name} first?`,
-            body: 'Only one gathering can be active at a time.',
-            yes: 'End it and start',
-          }}
-          onAnswer={(isYes) => {
-            setStep('form');
-            if (isYes) void start(active);
-          }}
-        />
-      )}
     </FormSheet>
   );
 }

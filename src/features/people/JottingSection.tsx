@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { RoundButton } from '@/components/Button';
 import { Row, RowGroup } from '@/components/Row';
 import { Section } from '@/components/Section';
-import { SwipeToDelete } from '@/components/SwipeToDelete';
+import { SwipeRow } from '@/components/SwipeRow';
 import { TextSheet } from '@/components/TextSheet';
 import { useDeletion } from '@/components/useDeletion';
 import type { Detail } from '@/domain/model';
@@ -33,10 +33,7 @@ export function JottingSection({ kind, personId, jottings }: Props): ReactNode {
     <Section label={section} onAdd={{ label: `Add ${noun}`, onPress: () => setOpen('new') }}>
       <RowGroup foldAfter={8}>
         {jottings.map(({ id, text, done }) => (
-          <SwipeToDelete
-            key={id}
-            onDelete={() => confirmDeletion(`Delete this ${noun}?`, text, () => remove(id))}
-          >
+          <SwipeRow key={id} onDelete={() => confirmDeletion(`Delete this ${noun}?`, text, () => remove(id))}>
             <Row
               isProse
               title={text}
@@ -55,7 +52,7 @@ export function JottingSection({ kind, personId, jottings }: Props): ReactNode {
                 )
               }
             />
-          </SwipeToDelete>
+          </SwipeRow>
         ))}
       </RowGroup>
       {open && (

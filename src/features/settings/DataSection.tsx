@@ -7,7 +7,7 @@ import { TextSheet } from '@/components/TextSheet';
 import { countPeople, fold } from '@/domain/text';
 import type { OnProgress } from '@/services/zips.types';
 import { useNotebook } from '@/state/NotebookProvider';
-import { useAttempt, useShowToast } from '@/state/toasts';
+import { useAttempt, useOfferUndo, useShowToast } from '@/state/toasts';
 import { eraseEverything, exportNotebook, restoreNotebook } from './transfer';
 
 const confirmation = z.string().refine((text) => fold(text) === 'delete', 'Type the word DELETE to go on.');
@@ -18,10 +18,15 @@ export function DataSection(): ReactNode {
   const notebook = useNotebook();
   const attempt = useAttempt();
   const showToast = useShowToast();
+  const offerUndo = useOfferUndo();
   const [job, setJob] = useState<Job | null>(null);
   const [percent, setPercent] = useState(0);
   const [isErasing, setIsErasing] = useState(false);
 
+  function reportReplaced(message: string): void {
+    offerUndo(null);
+    showToast({ message });
+  }
   async function run(name: Job, work: (onProgress: OnProgress) => Promise<void>): Promise<void> {
     const onProgress: OnProgress = (fraction) => {
       setJob(name);
@@ -36,7 +41,7 @@ export function DataSection(): ReactNode {
   const startRestore = (): Promise<void> =>
     run('restore', async (onProgress) => {
       const count = await restoreNotebook(notebook, onProgress);
-      if (count !== null) showToast({ message: `Restored ${countPeople(count)}` });
+      if (count !== null) reportReplaced(`Restored ${countPeople(count)}`);
     });
   const progress = `Working… ${percent > 0 ? `${percent}%` : ''}`;
   const whenIdle = (action: () => void): (() => void) | undefined => (job ? undefined : action);
@@ -67,9 +72,7 @@ export function DataSection(): ReactNode {
           rule={confirmation}
           submitLabel="Delete everything"
           submitKind="danger"
-          onSave={() =>
-            eraseEverything(notebook).then(() => showToast({ message: 'Everything was deleted' }))
-          }
+          onSave={() => eraseEverything(notebook).then(() => reportReplaced('Everything was deleted'))}
           onClose={() => setIsErasing(false)}
         >
           <Text tone="textSoft">

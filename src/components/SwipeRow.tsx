@@ -3,9 +3,11 @@ import { Pressable, StyleSheet } from 'react-native';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { colour } from '@/theme/tokens';
+import { useSteadyPress } from './bounce';
 import { Text } from './Text';
 
-const ACTION_WIDTH = 96;
+/** How much of the row's width a swipe gives to its action. */
+const REVEALED = 96;
 
 /** Lets the row ignore the click that ends a mouse drag. */
 export const IsSwiped = createContext(false);
@@ -20,10 +22,10 @@ function Action({
   onPress(): void;
 }): ReactNode {
   // Rows are translucent, so the action slides in beside the row instead of lying under it.
-  const position = useAnimatedStyle(() => ({ transform: [{ translateX: dragged.get() + ACTION_WIDTH }] }));
+  const position = useAnimatedStyle(() => ({ transform: [{ translateX: dragged.get() + REVEALED }] }));
   return (
     <Animated.View aria-hidden style={position}>
-      <Pressable tabIndex={-1} onPress={onPress} style={styles.action}>
+      <Pressable tabIndex={-1} {...useSteadyPress({ onPress })} style={styles.action}>
         <Text face="button" tone="danger" maxFontSizeMultiplier={1.3} centred>
           {label}
         </Text>
@@ -39,7 +41,7 @@ interface Props {
 }
 
 /** A shortcut only: whatever uses it also offers a button that needs no gesture. */
-export function SwipeToDelete({ label = 'Delete', onDelete, children }: Props): ReactNode {
+export function SwipeRow({ label = 'Delete', onDelete, children }: Props): ReactNode {
   const [isSwiped, setIsSwiped] = useState(false);
   return (
     <Swipeable
@@ -63,5 +65,5 @@ export function SwipeToDelete({ label = 'Delete', onDelete, children }: Props): 
 }
 
 const styles = StyleSheet.create({
-  action: { flex: 1, width: ACTION_WIDTH, justifyContent: 'center', backgroundColor: colour.dangerWash },
+  action: { flex: 1, width: REVEALED, justifyContent: 'center', backgroundColor: colour.dangerWash },
 });

@@ -1,0 +1,3 @@
+export interface Focusable {
+  focus(): void;
+}
