@@ -22,6 +22,9 @@ jest.mock('@/services/iconShortcut', () => ({
 }));
 jest.mock('@/widgets/captureWidget', () => ({ installCaptureWidget() {} }));
 jest.mock('@/services/sqlite', () => ({}));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
 // Opens a moment after the first render, as the real database does.
 jest.mock('@/state/useOpenNotebook', () => ({
   useOpenNotebook() {

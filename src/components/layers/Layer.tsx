@@ -1,5 +1,5 @@
 import { NavigationContext, NavigationRouteContext } from 'expo-router/react-navigation';
-import { createContext, use, useId, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { createContext, use, useId, useLayoutEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { colour } from '@/theme/tokens';
 import { useSteadyPress } from '../bounce';
@@ -56,13 +56,18 @@ export function Layer(props: Props): ReactNode {
   const route = use(NavigationRouteContext);
   const pane = usePane();
   const [opener] = useState(currentFocus);
-  const frame = <Frame {...props} id={id} />;
-  const content = props.isRoute ? null : (
-    <NavigationContext value={page}>
-      <NavigationRouteContext value={route}>
-        <PaneContext value={pane}>{frame}</PaneContext>
-      </NavigationRouteContext>
-    </NavigationContext>
+  const content = useMemo(
+    () =>
+      props.isRoute ? null : (
+        <NavigationContext value={page}>
+          <NavigationRouteContext value={route}>
+            <PaneContext value={pane}>
+              <Frame {...props} id={id} />
+            </PaneContext>
+          </NavigationRouteContext>
+        </NavigationContext>
+      ),
+    [props, id, page, route, pane],
   );
 
   useLayoutEffect(() => {
@@ -77,7 +82,7 @@ export function Layer(props: Props): ReactNode {
     () => () => changeLayers((layers) => layers.filter((other) => other.id !== id)),
     [changeLayers, id],
   );
-  return props.isRoute ? frame : null;
+  return props.isRoute && <Frame {...props} id={id} />;
 }
 
 /** Toasts stand inside the top layer, where they cover nothing and the focus can reach them. */

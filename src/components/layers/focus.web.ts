@@ -28,7 +28,7 @@ export function useTopLayer(frame: RefObject<View | null>, isTop: boolean, onDis
   useEffect(() => {
     const layer = frame.current as HTMLElement | null;
     if (!isTop || !layer) return;
-    layer.tabIndex = -1;
+    layer.setAttribute('tabindex', '-1');
     if (!layer.contains(document.activeElement)) layer.focus({ preventScroll: true });
 
     function onKey(event: KeyboardEvent): void {
