@@ -4,11 +4,7 @@ import { renderRouter } from 'expo-router/testing-library';
 /** The whole app as iOS renders it, on whatever services the test file has mocked. */
 export async function openOnPhone(initialUrl = '/') {
   renderRouter('src/app', { initialUrl });
-  await screen.findByRole(
-    'button',
-    { name: /^(Add person|Back|Save)$/, includeHiddenElements: true },
-    { timeout: 20_000 },
-  );
+  await screen.findByRole('button', { name: /^(Add person|Back|Save|Cancel)$/ }, { timeout: 20_000 });
 }
 
 export const pass = (milliseconds = 50) => act(() => jest.advanceTimersByTimeAsync(milliseconds));

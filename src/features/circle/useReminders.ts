@@ -37,7 +37,10 @@ export function useReminders(): void {
 
   useEffect(
     () =>
-      notifications.onOpen((personId) => router.navigate(personId ? `/person?id=${personId}` : '/circle')),
+      // Navigating would put this person in place of another's open page, and lose its edits.
+      notifications.onOpen((personId) =>
+        personId ? router.push(`/person?id=${personId}`) : router.navigate('/circle'),
+      ),
     [],
   );
 }
