@@ -1,0 +1,55 @@
+import { capitalise } from '../text';
+import { findLeadIns } from './leadIns';
+import type { Reading } from './reading';
+import { covers, isAbbreviation, tokenAt, trimEnd, withoutClitic, WORDS_READ } from './tokens';
+import type { Understanding } from './types';
+
+const JOINING_MARKS = ' ,;:-–—，、；：،؛';
+
+/** Drops the comma or full stop that closes the text, but not the stop of "Jr." or of an ellipsis. */
+function close(text: string): string {
+  const open = trimEnd(text, JOINING_MARKS);
+  const lastWord = open.slice(open.lastIndexOf(' ') + 1, -1).toLowerCase();
+  return /[^.][.。।]$/.test(open.slice(-2)) && !isAbbreviation(lastWord) ? open.slice(0, -1) : open;
+}
+
+export function writeName(words: string[]): string {
+  return withoutClitic(close(words.join('').replace(/\.{2,3} ?$|… ?$|! ?$/, '')));
+}
+
+function writeDetail(words: string[], reading: Reading, nameAt: number[]): string {
+  const { tokens, places } = reading;
+  const isName = new Set(nameAt);
+  const from = places.findIndex((place) => place >= (nameAt[0] ?? 0));
+  let to = from;
+  while (isName.has(places[to] ?? -1)) to++;
+  const leadIns = from < 0 ? [] : findLeadIns(reading, { from, to });
+  const kept = (start: number, end: number): string =>
+    places
+      .slice(start, end)
+      .map((place, offset) => {
+        const isDropped = isName.has(place) || leadIns.some((span) => covers(span, start + offset));
+        return isDropped ? '' : tokenAt(tokens, start + offset).text;
+      })
+      .join('');
+  const unread = words.filter((_, index) => index >= WORDS_READ && !isName.has(index)).join('');
+  const cut = from < 0 ? tokens.length : from;
+  const before = trimEnd(kept(0, cut), JOINING_MARKS);
+  const after = kept(cut, tokens.length) + unread;
+  const gap = before === '' ? '' : /[.!?。]/.test(before.slice(-1)) ? ' ' : ', ';
+  return capitalise(close(before + gap + after));
+}
+
+/** Fills both fields, given which words are the name. With none, the whole sentence stays in the name. */
+export function fillFields(words: string[], reading: Reading, nameAt: number[]): Understanding {
+  const shown = words.map((word) => word.trim());
+  if (nameAt.length === 0) return { name: close(words.join('')), detail: '', words: shown, nameAt };
+  const name = writeName(
+    nameAt.map((index, order) => {
+      const word = words[index] ?? '';
+      const isBeforeGap = (nameAt[order + 1] ?? index + 1) !== index + 1;
+      return isBeforeGap ? `${close(word)} ` : word;
+    }),
+  );
+  return { name, detail: writeDetail(words, reading, nameAt), words: shown, nameAt };
+}
