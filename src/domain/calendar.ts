@@ -16,6 +16,11 @@ export function atHour(day: CalendarDate, hour: number): Date {
   return moment;
 }
 
+/** Stands for a day whose time is not known. */
+export function middayOf(day: CalendarDate): Timestamp {
+  return atHour(day, 12).toISOString();
+}
+
 export function shiftDay(day: CalendarDate, days: number): CalendarDate {
   return dayOf(addDays(parseISO(day), days));
 }
@@ -34,4 +39,9 @@ export function showWeekday(day: CalendarDate): string {
 
 export function showTime(moment: Timestamp): string {
   return format(parseISO(moment), 'HH:mm');
+}
+
+/** "Today", "Yesterday", or the date. */
+export function showDay(day: CalendarDate, today: CalendarDate): string {
+  return ['Today', 'Yesterday'][daysBetween(day, today)] ?? showDate(day);
 }

@@ -16,7 +16,7 @@ import {
 import { CONNECT_TYPES, PLACE_KINDS } from './model';
 
 export const APP_MARK = 'friendship-notebook';
-export const SCHEMA_VERSION = 1;
+export const SCHEMA_VERSION = 2;
 
 const id = z.string().regex(/^[\w-]{1,64}$/, 'Not an id.');
 const day = z.iso.date();
@@ -83,14 +83,38 @@ export const LISTS = {
       'state and endedAt disagree.',
     ),
   gatheringPersons: z.object({ gatheringId: id, personId: id, linkedAt: moment }),
+  meetings: z
+    .object({
+      personId: id,
+      day: orNull(day),
+      metAt: moment,
+      isTimed: z.boolean(),
+      gatheringId: orNull(id),
+      placeId: orNull(id),
+      undatedDays: z.int().min(0).default(0),
+    })
+    .refine(
+      (meeting) => (meeting.day === null) === meeting.undatedDays > 0,
+      'A meeting needs a day or undatedDays.',
+    ),
 };
 
 export type ListName = keyof typeof LISTS;
 export const LIST_NAMES = Object.keys(LISTS) as ListName[];
 
+/** Views of the meetings, there for readers of the export. */
+export const DERIVED_LISTS: ListName[] = ['personPlaces', 'gatheringPersons'];
+
 const lists = Object.fromEntries(LIST_NAMES.map((name) => [name, z.array(LISTS[name])])) as {
   [Name in ListName]: z.ZodArray<(typeof LISTS)[Name]>;
 };
+
+const settings = z.object({
+  reminderHour: z.int().min(0).max(23),
+  lastReminderRun: orNull(day),
+  wantsDue: z.boolean().default(true),
+  wantsBirthdays: z.boolean().default(true),
+});
 
 export const exportedNotebook = z.object({
   app: z.literal(APP_MARK),
@@ -98,7 +122,7 @@ export const exportedNotebook = z.object({
   exportedAt: moment,
   ...lists,
   myCard: cardForm,
-  settings: z.object({ reminderHour: z.int().min(0).max(23), lastReminderRun: orNull(day) }),
+  settings,
 });
 
 export type ExportedNotebook = z.infer<typeof exportedNotebook>;

@@ -30,7 +30,6 @@ export interface Person extends Named, BirthdayFields {
   lastConnectAt: CalendarDate | null;
   contactId: string | null;
   createdAt: Timestamp;
-  updatedAt: Timestamp;
 }
 
 /** What a list shows of a person. */
@@ -94,8 +93,21 @@ export interface Words {
   detail: string;
 }
 
-/** A capture that was begun and not saved. */
-export interface Draft extends Words {
-  id: string;
-  place: Named | null;
+/** A place as it was picked. With no id it is new, and is made only when something is saved there. */
+export interface PlaceChoice {
+  id: string | null;
+  name: string;
+}
+
+export interface Meeting {
+  personId: string;
+  /** Null only where `undatedDays` stands in for it. */
+  day: CalendarDate | null;
+  /** Puts meetings in order. It is the real time of the meeting only if `isTimed`. */
+  metAt: Timestamp;
+  isTimed: boolean;
+  gatheringId: string | null;
+  placeId: string | null;
+  /** Days at the place that format 1 counted without keeping their dates. */
+  undatedDays: number;
 }

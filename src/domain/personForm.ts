@@ -15,7 +15,7 @@ const typedFields = z.object({
   tags: z.array(tagLabel),
   /** Typed and not yet added; saving adds it. */
   newTag: optionalTag,
-  places: z.array(z.object({ id: z.string(), name: z.string() })),
+  places: z.array(z.object({ id: z.string().nullable(), name: z.string() })),
   inCircle: z.boolean(),
   rhythmDays: z.string(),
 });

@@ -8,6 +8,7 @@ import {
 } from './exportFormat';
 import { Refusal } from './refusal';
 import { uniqueKey } from './text';
+import { meetingsFromLinks } from './version1Links';
 import { FOREIGN_ZIP, JSON_FILE } from './zipLayout';
 
 type Entry = Record<string, unknown>;
@@ -37,7 +38,9 @@ function checkLinks(notebook: ExportedNotebook): void {
     const [seen, claimed] = [new Set<unknown>(), new Set<unknown>()];
     ids.set(list, seen);
     (notebook[list] as Entry[]).forEach((entry, index) => {
-      const key = entry.id ?? `${entry.personId} ${entry.tagId ?? entry.placeId ?? entry.gatheringId}`;
+      const link = `${entry.personId} ${entry.tagId ?? entry.placeId ?? entry.gatheringId}`;
+      // Someone can be met twice in a day.
+      const key = list === 'meetings' ? index : (entry.id ?? link);
       const claim = CLAIMS[list]?.(entry) ?? null;
       if (seen.has(key) || claimed.has(claim))
         throw damaged(`${list}.${index}`, 'It repeats an earlier entry.');
@@ -67,11 +70,14 @@ export function readExport(bytes: Uint8Array): ExportedNotebook {
   if (Number(content.schemaVersion) > SCHEMA_VERSION) {
     throw new Refusal('That export is from a newer version of the app. Update the app to restore it.');
   }
-  const result = exportedNotebook.safeParse(content);
+  const isVersion1 = content.schemaVersion === 1;
+  const result = exportedNotebook.safeParse(
+    isVersion1 ? { ...content, schemaVersion: 2, meetings: [] } : content,
+  );
   if (!result.success) {
     const [issue] = result.error.issues;
     throw damaged(issue?.path.join('.') ?? '', issue?.message ?? '');
   }
   checkLinks(result.data);
-  return result.data;
+  return isVersion1 ? { ...result.data, meetings: meetingsFromLinks(result.data) } : result.data;
 }

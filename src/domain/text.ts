@@ -67,6 +67,14 @@ export function countPeople(count: number): string {
   return count === 1 ? '1 person' : `${count.toLocaleString('en')} people`;
 }
 
+const NAMES_LISTED = 5;
+
+/** "Ana, Kai and 4 more". */
+export function listNames(names: string[]): string {
+  const more = names.length - NAMES_LISTED;
+  return names.slice(0, NAMES_LISTED).join(', ') + (more > 0 ? ` and ${more} more` : '');
+}
+
 export function capitalise(text: string): string {
   // Leaves "iPhone" alone, and Georgian, whose capitals never start a sentence.
   return text.replace(/^(?![\u10d0-\u10ffß])\p{Ll}(?!\p{Lu})/u, (letter) => letter.toUpperCase());

@@ -1,6 +1,6 @@
-import { focusManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { focusManager, QueryClient, QueryClientProvider, type Query } from '@tanstack/react-query';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
-import type { Notebook } from '@/storage/notebook';
+import type { Notebook, Reads } from '@/storage/notebook';
 import { useAppPresence } from './useAppPresence';
 
 const NotebookContext = createContext<Notebook | null>(null);
@@ -23,7 +23,11 @@ export function NotebookProvider({
 }): ReactNode {
   const [client] = useState(createClient);
   useEffect(
-    () => notebook.subscribe(() => void client.invalidateQueries({ queryKey: [LIVE_KEY] })),
+    () =>
+      notebook.subscribe((mayHaveChanged) => {
+        const predicate = ({ queryKey }: Query): boolean => mayHaveChanged(queryKey[1] as keyof Reads);
+        void client.invalidateQueries({ queryKey: [LIVE_KEY], predicate });
+      }),
     [client, notebook],
   );
   useAppPresence((isPresent) => focusManager.setFocused(isPresent));

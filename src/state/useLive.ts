@@ -2,6 +2,7 @@ import { keepPreviousData, notifyManager, useQuery, type UseQueryResult } from '
 import { useState } from 'react';
 import type { Reads } from '@/storage/notebook';
 import { LIVE_KEY, useNotebook } from './NotebookProvider';
+import { useIsOnScreen } from './onScreen';
 
 // The default waits for a timer, which costs a frame on every read.
 notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
@@ -10,7 +11,7 @@ export type Live<Data> = UseQueryResult<Data>;
 type Answer<Name extends keyof Reads> = Awaited<ReturnType<Reads[Name]>>;
 
 /**
- * The one way a screen reads: the answer of one repository read, asked again after every write.
+ * The one way a screen reads: the answer of one repository read, asked again after a write that can change it.
  * While new arguments load, the last answer stays, so key a screen by the id of what it shows.
  */
 export function useLive<Name extends keyof Reads>(
@@ -18,9 +19,11 @@ export function useLive<Name extends keyof Reads>(
   ...args: Parameters<Reads[Name]>
 ): Live<Answer<Name>> {
   const read = useNotebook()[name] as (...args: Parameters<Reads[Name]>) => Promise<Answer<Name>>;
+  const isOnScreen = useIsOnScreen();
   return useQuery({
     queryKey: [LIVE_KEY, name, ...args],
     queryFn: () => read(...args),
+    enabled: ({ state }) => state.data === undefined || isOnScreen(),
     placeholderData: keepPreviousData as never,
   });
 }

@@ -1,137 +1,141 @@
-import { accept, captureForm, LIMITS } from '@/domain/limits';
-import type { Draft, Named, PersonSummary, Timestamp } from '@/domain/model';
+import { birthdayProblem } from '@/domain/birthdays';
+import { filingOf, type Draft, type Filing, type Receipt } from '@/domain/draft';
+import { accept, captureForm, optionalPhone, personName } from '@/domain/limits';
+import type { Named } from '@/domain/model';
 import { Refusal } from '@/domain/refusal';
-import { countCodePoints, searchWords } from '@/domain/text';
+import { refreshDraft } from './captureDrafts';
+import { deleteConnect, logVisit } from './circle';
 import type { Sql } from './database';
-import { dropDraft, keepDraft } from './drafts';
-import { linkToGathering, meetAtPlace, setPlaceLink, unlinkFromGathering, type PlaceLink } from './filing';
-import { holdsAll, LAST_MET_AT, mustFind, PERSON_SUMMARY } from './fragments';
-import { indexPerson, markChanged } from './searchIndex';
+import { dropDraft } from './drafts';
+import { mustFind, touchPerson } from './fragments';
+import { recordMeeting } from './meetings';
+import { settlePlace } from './places';
 
-export interface Capture {
-  draft: Draft;
-  /** Set for a repeat meeting. */
-  metAgainId: string | null;
-  gatheringId: string | null;
-  /** The gathering's place. The draft's own place is linked as well. */
-  gatheringPlaceId: string | null;
+type Facts = NonNullable<Receipt['before']>;
+
+async function createPeople(sql: Sql, names: string[]): Promise<Named[]> {
+  const people = names.map((name) => ({ id: sql.newId(), name: accept(personName, name) }));
+  for (const { id, name } of people) {
+    await sql.run(
+      'INSERT INTO person (id, name, createdAt, updatedAt) VALUES (?1, ?2, ?3, ?3)',
+      id,
+      name,
+      sql.now,
+    );
+  }
+  return people;
 }
 
-/** All that Undo needs to reverse one capture. */
-export interface Receipt {
-  draft: Draft;
-  person: Named;
-  savedAt: Timestamp;
-  /** Null for a new person, whose deletion takes everything else with it. */
-  repeat: {
-    updatedBefore: Timestamp;
-    detailId: string | null;
-    newGatheringId: string | null;
-    placesBefore: [placeId: string, link: PlaceLink | null][];
-  } | null;
-}
-
-export interface Acquaintance extends PersonSummary {
-  metAt: string | null;
-}
-
-const MET_BEFORE_LIMIT = 3;
-
-async function createPerson(sql: Sql, name: string, detail: string): Promise<Named> {
-  const id = sql.newId();
-  const { seq } = await mustFind<{ seq: number }>(
-    sql,
-    'person',
-    'INSERT INTO person (id, name, createdAt, updatedAt) VALUES (?1, ?2, ?3, ?3) RETURNING seq',
+async function setFacts(sql: Sql, id: string, facts: Partial<Facts>): Promise<void> {
+  const { phone = null, birthdayDay = null, birthdayMonth = null, birthdayYear = null } = facts;
+  await sql.run(
+    'UPDATE person SET phone = ?, birthdayDay = ?, birthdayMonth = ?, birthdayYear = ? WHERE id = ?',
+    phone,
+    birthdayDay,
+    birthdayMonth,
+    birthdayYear,
     id,
-    name,
-    sql.now,
   );
-  await indexPerson(sql, { seq, name, texts: JSON.stringify([detail]) });
-  return { id, name };
 }
 
-export async function saveCapture(sql: Sql, capture: Capture): Promise<Receipt> {
-  const { draft, metAgainId, gatheringId, gatheringPlaceId } = capture;
+function acceptFacts(sql: Sql, { phone, birthday }: Filing): Partial<Facts> {
+  const problem = birthday && birthdayProblem(birthday, sql.today);
+  if (problem) throw new Refusal(problem);
+  return { ...birthday, ...(phone && { phone: accept(optionalPhone, phone.phone) }) };
+}
+
+/** Writes the draft's words and its filing, and drops the draft. */
+export async function saveCapture(sql: Sql, draft: Draft): Promise<Receipt> {
   const { name, detail } = accept(captureForm, draft);
+  const filing = filingOf(draft);
   const known =
-    metAgainId === null
-      ? null
-      : await mustFind<Named & { updatedAt: Timestamp }>(
-          sql,
-          'person',
-          'SELECT id, name, updatedAt FROM person WHERE id = ?',
-          metAgainId,
-        );
-  const person = known ? { id: known.id, name: known.name } : await createPerson(sql, name, detail);
+    draft.metAgain &&
+    (await mustFind<Named & Facts>(
+      sql,
+      'person',
+      'SELECT id, name, phone, birthdayDay, birthdayMonth, birthdayYear, updatedAt FROM person WHERE id = ?',
+      draft.metAgain.id,
+    ));
+  const people = known
+    ? [{ id: known.id, name: known.name }]
+    : await createPeople(sql, filing.pair?.names ?? [name]);
+  const receipt: Receipt = {
+    draft,
+    people,
+    savedAt: sql.now,
+    before: known,
+    detailIds: [],
+    meetings: [],
+    newPlaceIds: [],
+    connectId: null,
+  };
 
-  const detailId = detail === '' ? null : sql.newId();
-  if (detailId) {
-    const insert = 'INSERT INTO detail (id, personId, text, createdAt) VALUES (?, ?, ?, ?)';
-    await sql.run(insert, detailId, person.id, detail, sql.now);
+  const placeIds: string[] = [];
+  for (const place of filing.places) {
+    const { id, isNew } = await settlePlace(sql, place);
+    placeIds.push(id);
+    if (isNew) receipt.newPlaceIds.push(id);
   }
-  const isNewGuest = gatheringId !== null && (await linkToGathering(sql, person.id, gatheringId));
-  const placesBefore: [string, PlaceLink | null][] = [];
-  for (const placeId of new Set([gatheringPlaceId, draft.place?.id])) {
-    if (placeId) placesBefore.push([placeId, await meetAtPlace(sql, person.id, placeId)]);
+  for (const [index, { id }] of people.entries()) {
+    if (detail !== '') {
+      const detailId = sql.newId();
+      await sql.run(
+        'INSERT INTO detail (id, personId, text, createdAt) VALUES (?, ?, ?, ?)',
+        detailId,
+        id,
+        detail,
+        sql.now,
+      );
+      receipt.detailIds.push(detailId);
+    }
+    receipt.meetings.push(...(await recordMeeting(sql, id, { ...filing, placeIds, isNow: true })));
+    if (index === 0 && (filing.phone || filing.birthday))
+      await setFacts(sql, id, { ...known, ...acceptFacts(sql, filing) });
   }
-  if (known) await markChanged(sql, person.id);
+  if (known) await touchPerson(sql, known.id);
+  if (known && filing.visit) receipt.connectId = await logVisit(sql, known.id, filing.day);
   await dropDraft(sql, draft.id);
-
-  const newGatheringId = isNewGuest ? gatheringId : null;
-  const repeat = known && { updatedBefore: known.updatedAt, detailId, newGatheringId, placesBefore };
-  return { draft, person, savedAt: sql.now, repeat };
+  return receipt;
 }
 
-/** Reverses one capture and turns its words back into a draft. */
-export async function undoCapture(sql: Sql, { draft, person, savedAt, repeat }: Receipt): Promise<void> {
-  const untouched = await sql.first(
-    'SELECT 1 FROM person WHERE id = ? AND updatedAt = ?',
-    person.id,
+/** False once anything else has been written about its people. */
+export async function canUndoCapture(sql: Sql, { people, savedAt }: Receipt): Promise<boolean> {
+  const untouched = await sql.all(
+    "SELECT 1 FROM person WHERE id IN (SELECT value ->> 'id' FROM json_each(?)) AND updatedAt = ?",
+    JSON.stringify(people),
     savedAt,
   );
-  if (!untouched) throw new Refusal(`${person.name} has changed since, so that save can’t be undone.`);
+  return untouched.length === people.length;
+}
 
-  if (!repeat) await sql.run('DELETE FROM person WHERE id = ?', person.id);
-  else {
-    await sql.run('DELETE FROM detail WHERE id = ?', repeat.detailId);
-    if (repeat.newGatheringId) await unlinkFromGathering(sql, person.id, repeat.newGatheringId);
-    for (const [placeId, link] of repeat.placesBefore) await setPlaceLink(sql, person.id, placeId, link);
-    await markChanged(sql, person.id, repeat.updatedBefore);
+/** Reverses one capture, and gives its draft back. */
+export async function undoCapture(sql: Sql, receipt: Receipt): Promise<Draft> {
+  const { people, before, connectId } = receipt;
+  if (!(await canUndoCapture(sql, receipt))) {
+    throw new Refusal(`${receipt.draft.name.trim()} has changed since, so that save can’t be undone.`);
   }
-  await keepDraft(sql, draft);
-}
+  const deleteAmong = (table: string, key: string, keys: unknown[], condition = 'true'): Promise<unknown> =>
+    sql.run(
+      `DELETE FROM ${table} WHERE ${key} IN (SELECT value FROM json_each(?)) AND ${condition}`,
+      JSON.stringify(keys),
+    );
 
-/** People with a name that starts as typed: whole words first, then those known at the place, then the newest. */
-export async function findMetBefore(
-  sql: Sql,
-  typed: string,
-  placeId: string | null,
-): Promise<Acquaintance[]> {
-  const words = countCodePoints(typed) > LIMITS.name ? [] : searchWords(typed);
-  if (words.length === 0) return [];
-  // Chinese, Japanese, Korean and Thai names have no spaces, so any part of them may match.
-  const starts = words.map((word) => (/^[\u0e00-\u0eff\u2e80-\ud7ff]/.test(word) ? word : ` ${word}`));
-  return sql.all(
-    `SELECT ${PERSON_SUMMARY}, ${LAST_MET_AT} AS metAt
-     FROM (
-       SELECT seq, instr(foldedName, ?3 || ' ') > 0 AS isWhole,
-         ?1 IS NOT NULL AND EXISTS (SELECT 1 FROM person JOIN personPlace ON personId = id
-           WHERE person.seq = personSearch.seq AND placeId = ?1) AS isRegular
-       FROM personSearch WHERE ${holdsAll('foldedName', starts, 3)}
-       ORDER BY isWhole DESC, isRegular DESC, seq DESC LIMIT ?2
-     ) JOIN person USING (seq) ORDER BY isWhole DESC, isRegular DESC, seq DESC`,
-    placeId,
-    MET_BEFORE_LIMIT,
-    ...starts,
+  await deleteAmong('detail', 'id', receipt.detailIds);
+  await deleteAmong('meeting', 'seq', receipt.meetings);
+  for (const { id } of people) {
+    if (!before) await sql.run('DELETE FROM person WHERE id = ?', id);
+    else {
+      if (connectId) await deleteConnect(sql, id, connectId);
+      await setFacts(sql, id, before);
+      await touchPerson(sql, id, before.updatedAt);
+    }
+  }
+  const isUnused = (table: string): string => `NOT EXISTS (SELECT 1 FROM ${table} WHERE placeId = place.id)`;
+  await deleteAmong(
+    'place',
+    'id',
+    receipt.newPlaceIds,
+    `${isUnused('meeting')} AND ${isUnused('gathering')}`,
   );
-}
-
-/** Recent names and places, for the recogniser to listen out for. */
-export async function listSpeechHints(sql: Sql): Promise<string[]> {
-  const rows = await sql.all<{ name: string }>(
-    `SELECT * FROM (SELECT name FROM person ORDER BY seq DESC LIMIT 70)
-     UNION SELECT * FROM (SELECT name FROM place ORDER BY rowid DESC LIMIT 30)`,
-  );
-  return rows.map(({ name }) => name);
+  return { ...(await refreshDraft(sql, receipt.draft)), isUndone: true };
 }

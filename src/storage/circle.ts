@@ -1,4 +1,3 @@
-import { dayOf } from '@/domain/calendar';
 import {
   CONNECT_WEIGHTS,
   connectForm,
@@ -8,9 +7,9 @@ import {
   type ConnectEntry,
 } from '@/domain/circle';
 import { accept } from '@/domain/limits';
-import type { CircleMember, Connect } from '@/domain/model';
+import type { CalendarDate, CircleMember, Connect } from '@/domain/model';
 import type { Sql } from './database';
-import { markChanged } from './searchIndex';
+import { touchPerson } from './fragments';
 
 export function listCircle(sql: Sql): Promise<CircleMember[]> {
   return sql.all(
@@ -26,7 +25,7 @@ export async function setInCircle(
   inCircle: boolean,
   days: number | null = null,
 ): Promise<void> {
-  await markChanged(sql, id);
+  await touchPerson(sql, id);
   if (!inCircle) await sql.run('UPDATE person SET inCircle = 0, addedToCircleAt = NULL WHERE id = ?', id);
   else {
     await sql.run(
@@ -34,27 +33,41 @@ export async function setInCircle(
        addedToCircleAt = coalesce(addedToCircleAt, ?) WHERE id = ?`,
       days === null ? null : accept(rhythmDays, days),
       DEFAULT_RHYTHM_DAYS,
-      dayOf(sql.now),
+      sql.today,
       id,
     );
   }
 }
 
-async function deriveLastConnect(sql: Sql, personId: string): Promise<void> {
+export async function deriveLastConnect(sql: Sql, personId: string): Promise<void> {
   const history = await sql.all<Connect>('SELECT type, occurredOn FROM connect WHERE personId = ?', personId);
   await sql.run('UPDATE person SET lastConnectAt = ? WHERE id = ?', lastReset(history), personId);
 }
 
-export async function logConnect(sql: Sql, personId: string, entry: ConnectEntry): Promise<void> {
-  const { type, occurredOn, stuck } = accept(connectForm(dayOf(sql.now)), entry);
-  const insert = 'INSERT INTO connect SELECT ?, id, ?, ?, ?, ? FROM person WHERE id = ?';
-  await sql.run(insert, sql.newId(), type, occurredOn, stuck, CONNECT_WEIGHTS[type], personId);
+export async function logConnect(sql: Sql, personId: string, entry: ConnectEntry): Promise<string> {
+  const { type, occurredOn, stuck } = accept(connectForm(sql.today), entry);
+  await touchPerson(sql, personId);
+  const id = sql.newId();
+  const insert =
+    'INSERT INTO connect (id, personId, type, occurredOn, stuck, weight) VALUES (?, ?, ?, ?, ?, ?)';
+  await sql.run(insert, id, personId, type, occurredOn, stuck, CONNECT_WEIGHTS[type]);
   await deriveLastConnect(sql, personId);
-  await markChanged(sql, personId);
+  return id;
+}
+
+/** Logs a meeting as a visit, for a circle member who has none that day. Gives the new connect's id. */
+export async function logVisit(sql: Sql, personId: string, day: CalendarDate): Promise<string | null> {
+  const isWanted = await sql.first(
+    `SELECT 1 FROM person WHERE id = ?1 AND inCircle
+     AND NOT EXISTS (SELECT 1 FROM connect WHERE personId = ?1 AND occurredOn = ?2 AND type = 'visit')`,
+    personId,
+    day,
+  );
+  return isWanted ? logConnect(sql, personId, { type: 'visit', occurredOn: day, stuck: '' }) : null;
 }
 
 export async function deleteConnect(sql: Sql, personId: string, id: string): Promise<void> {
   await sql.run('DELETE FROM connect WHERE id = ? AND personId = ?', id, personId);
   await deriveLastConnect(sql, personId);
-  await markChanged(sql, personId);
+  await touchPerson(sql, personId);
 }

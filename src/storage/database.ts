@@ -1,8 +1,11 @@
-import type { Timestamp } from '@/domain/model';
+import { dayOf } from '@/domain/calendar';
+import type { CalendarDate, Timestamp } from '@/domain/model';
 import { createQueue } from '@/domain/queue';
 import { Refusal } from '@/domain/refusal';
 import type { SqlConnection, SqlValue } from '@/services/sqlite';
-import { MIGRATIONS } from './migrations';
+import { createChangeFinder, type SchemaEntry } from './footprint';
+import { MIGRATIONS, type Migration } from './migrations';
+import { refreshDerivedText, STALE_TEXT } from './searchIndex';
 
 export interface Surroundings {
   now(): Date;
@@ -14,15 +17,22 @@ export interface Sql {
   all<Row>(sql: string, ...params: SqlValue[]): Promise<Row[]>;
   first<Row>(sql: string, ...params: SqlValue[]): Promise<Row | null>;
   run(sql: string, ...params: SqlValue[]): Promise<unknown>;
+  /** Several statements, without parameters. */
+  exec(script: string): Promise<void>;
   /** When the turn began: everything that one action writes carries the same time. */
   now: Timestamp;
+  today: CalendarDate;
   newId(): string;
+  /** The text of each statement so far. */
+  statements: ReadonlySet<string>;
 }
 
 export interface Database {
   read<Result>(task: (sql: Sql) => Promise<Result>): Promise<Result>;
   /** One transaction: all of it is stored, or none. */
   write<Result>(task: (sql: Sql) => Promise<Result>): Promise<Result>;
+  /** Tells, after each commit, which tables and views can have changed. */
+  onCommit(listener: (changed: ReadonlySet<string>) => void): () => void;
   /** Rewrites the files so that they hold nothing that was deleted. */
   scrub(): Promise<void>;
 }
@@ -34,7 +44,6 @@ const BEFORE_WRITING = `
   PRAGMA journal_mode = WAL;
   PRAGMA wal_autocheckpoint = 200;
   PRAGMA synchronous = FULL;
-  PRAGMA foreign_keys = ON;
   PRAGMA secure_delete = ON;
   PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -32000`;
@@ -55,40 +64,88 @@ async function inTransaction<Result>(
   }
 }
 
-async function migrate(connection: SqlConnection, migrations: string[]): Promise<void> {
-  await connection.exec(BEFORE_READING);
-  const [row] = await connection.query<{ user_version: number }>('PRAGMA user_version', []);
-  const stored = row?.user_version ?? 0;
+function beginTurn(connection: SqlConnection, { now, newId }: Surroundings): Sql {
+  const statements = new Set<string>();
+  const moment = now();
+  function all<Row>(sql: string, ...params: SqlValue[]): Promise<Row[]> {
+    statements.add(sql);
+    return connection.query<Row>(sql, params);
+  }
+  return {
+    all,
+    run: all,
+    first: async <Row>(sql: string, ...params: SqlValue[]) => (await all<Row>(sql, ...params))[0] ?? null,
+    exec(script) {
+      statements.add(script);
+      return connection.exec(script);
+    },
+    now: moment.toISOString(),
+    today: dayOf(moment),
+    newId,
+    statements,
+  };
+}
+
+/** All the migrations that are due are one transaction, so a failure leaves the stored version whole. */
+async function migrate(connection: SqlConnection, sql: Sql, migrations: Migration[]): Promise<void> {
+  await sql.exec(BEFORE_READING);
+  const stored = (await sql.first<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0;
   if (stored > migrations.length) {
     throw new Refusal('This notebook was saved by a newer version of the app. Update the app to open it.');
   }
-  await connection.exec(BEFORE_WRITING);
-  for (const [index, script] of migrations.entries()) {
-    if (index < stored) continue;
-    await inTransaction(connection, () => connection.exec(`${script}; PRAGMA user_version = ${index + 1}`));
-  }
+  if (stored === migrations.length) return sql.exec(`${BEFORE_WRITING}; PRAGMA foreign_keys = ON`);
+
+  // With foreign keys on, rebuilding a table would delete the rows that point at it.
+  await sql.exec(`${BEFORE_WRITING}; PRAGMA foreign_keys = OFF`);
+  await inTransaction(connection, async () => {
+    for (const migration of migrations.slice(stored)) await migration(sql);
+    await refreshDerivedText(sql);
+    const [broken] = await sql.all<{ table: string }>('PRAGMA foreign_key_check');
+    if (broken) throw new Error(`the upgrade would leave a broken link in ${broken.table}`);
+    await sql.exec(`PRAGMA user_version = ${migrations.length}`);
+  });
+  await sql.exec('PRAGMA foreign_keys = ON');
 }
 
 export async function openDatabase(
   connection: SqlConnection,
-  { now, newId }: Surroundings,
-  migrations: string[] = MIGRATIONS,
+  surroundings: Surroundings,
+  migrations: Migration[] = MIGRATIONS,
 ): Promise<Database> {
+  const turn = (): Sql => beginTurn(connection, surroundings);
   try {
-    await migrate(connection, migrations);
+    await migrate(connection, turn(), migrations);
   } catch (error) {
     await connection.close().catch(() => undefined);
     throw error;
   }
 
   const enqueue = createQueue();
-  const all = <Row>(sql: string, ...params: SqlValue[]): Promise<Row[]> => connection.query<Row>(sql, params);
-  const first = async <Row>(sql: string, ...params: SqlValue[]): Promise<Row | null> =>
-    (await all<Row>(sql, ...params))[0] ?? null;
-  const turn = (): Sql => ({ all, first, run: all, now: now().toISOString(), newId });
+  const listeners = new Set<(changed: ReadonlySet<string>) => void>();
+  let changeFinder: ReturnType<typeof createChangeFinder> | undefined;
+
+  async function write<Result>(task: (sql: Sql) => Promise<Result>): Promise<Result> {
+    const sql = turn();
+    const findChanged = (changeFinder ??= createChangeFinder(
+      await sql.all<SchemaEntry>('SELECT type, name, sql FROM sqlite_schema'),
+    ));
+    const result = await inTransaction(connection, async () => {
+      const outcome = await task(sql);
+      if (findChanged(sql.statements).has(STALE_TEXT)) await refreshDerivedText(sql);
+      return outcome;
+    });
+    const changed = findChanged(sql.statements);
+    listeners.forEach((listener) => listener(changed));
+    return result;
+  }
+
   return {
     read: (task) => enqueue(() => task(turn())),
-    write: (task) => enqueue(() => inTransaction(connection, () => task(turn()))),
+    write: (task) => enqueue(() => write(task)),
+    onCommit(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
     scrub: () => enqueue(() => connection.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')),
   };
 }

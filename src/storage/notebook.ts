@@ -1,11 +1,14 @@
-import type { Draft } from '@/domain/model';
 import * as capture from './capture';
+import * as captureDrafts from './captureDrafts';
 import * as circle from './circle';
 import type { Database, Sql } from './database';
-import * as drafts from './drafts';
-import * as filing from './filing';
+import { createDraftKeeper, type KeepDraft } from './drafts';
+import { namesIn } from './footprint';
 import * as gatherings from './gatherings';
 import * as jottings from './jottings';
+import * as meetings from './meetings';
+import * as merge from './merge';
+import * as metBefore from './metBefore';
 import * as notes from './notes';
 import * as people from './people';
 import * as places from './places';
@@ -22,16 +25,26 @@ type Bound<Operations> = {
 
 const READS = {
   listPeople: people.listPeople,
+  getPerson: people.getPerson,
   getProfile: people.getProfile,
   listPhotoNames: people.listPhotoNames,
-  findMetBefore: capture.findMetBefore,
-  listSpeechHints: capture.listSpeechHints,
-  listDrafts: drafts.listDrafts,
+  findMetBefore: metBefore.findMetBefore,
+  canUndoCapture: capture.canUndoCapture,
+  listDrafts: captureDrafts.listDrafts,
+  getPreset: captureDrafts.getPreset,
+  getKnownPerson: captureDrafts.getKnownPerson,
+  getVocabulary: captureDrafts.getVocabulary,
+  describeCandidates: meetings.describeCandidates,
+  canRestoreMeetings: meetings.canRestoreMeetings,
+  listGuestDays: gatherings.listGuestDays,
+  listEarlyArrivals: gatherings.listEarlyArrivals,
+  canReopenGathering: gatherings.canReopenGathering,
   listGatherings: gatherings.listGatherings,
   getGathering: gatherings.getGathering,
   getActiveGathering: gatherings.getActiveGathering,
   listGuests: gatherings.listGuests,
   listPlaces: places.listPlaces,
+  listLikelyPlaces: places.listLikelyPlaces,
   getPlace: places.getPlace,
   getPlaceNamed: places.getPlaceNamed,
   listRegulars: places.listRegulars,
@@ -40,7 +53,7 @@ const READS = {
   findPeople: search.findPeople,
   search: search.search,
   getCard: preferences.getCard,
-  getReminderHour: preferences.getReminderHour,
+  getReminderSettings: preferences.getReminderSettings,
   getTimetable: preferences.getTimetable,
   requireEmpty: whole.requireEmpty,
   exportAll: whole.exportAll,
@@ -51,16 +64,16 @@ const WRITES = {
   undoCapture: capture.undoCapture,
   startGathering: gatherings.startGathering,
   endGathering: gatherings.endGathering,
-  renameGathering: gatherings.renameGathering,
+  reopenGathering: gatherings.reopenGathering,
+  editGathering: gatherings.editGathering,
   deleteGathering: gatherings.deleteGathering,
   addPlace: places.addPlace,
-  findOrAddPlace: places.findOrAddPlace,
   editPlace: places.editPlace,
   deletePlace: places.deletePlace,
-  addToGathering: filing.addToGathering,
-  removeFromGathering: filing.removeFromGathering,
-  addToPlace: filing.addToPlace,
-  removeFromPlace: filing.removeFromPlace,
+  meetAt: meetings.meetAt,
+  takeOut: meetings.takeOut,
+  restoreMeetings: meetings.restoreMeetings,
+  mergeInto: merge.mergeInto,
   editPerson: people.editPerson,
   setTags: people.setTags,
   setPhoto: people.setPhoto,
@@ -76,54 +89,59 @@ const WRITES = {
   logConnect: circle.logConnect,
   deleteConnect: circle.deleteConnect,
   saveCard: preferences.saveCard,
-  setReminderHour: preferences.setReminderHour,
+  setReminderSettings: preferences.setReminderSettings,
+  keepTimetable: preferences.keepTimetable,
   restoreAll: whole.restoreAll,
   eraseAll: whole.eraseAll,
 };
 
-/** Writes that no screen watches, so nothing is read again after them. */
-const QUIET_WRITES = {
-  keepTimetable: preferences.keepTimetable,
-};
-
 export type Reads = Bound<typeof READS>;
+
+/** Whether a write can have changed what that read has been answering. */
+export type MayHaveChanged = (read: keyof Reads) => boolean;
 
 /** The repository. Each write is one user action and one transaction. */
 export type Notebook = Reads &
-  Bound<typeof WRITES & typeof QUIET_WRITES> & {
-    keepDraft(draft: Draft): Promise<void>;
+  Bound<typeof WRITES> & {
+    keepDraft: KeepDraft;
     scrub(): Promise<void>;
-    /** Calls the listener after each committed write, until the returned function is called. */
-    subscribe(listener: () => void): () => void;
+    /** Calls the listener after each write, drafts aside, until the returned function is called. */
+    subscribe(listener: (mayHaveChanged: MayHaveChanged) => void): () => void;
   };
 
 function bind<Operations extends Record<string, Operation>>(
   operations: Operations,
-  run: Database['read'],
+  run: (task: (sql: Sql) => Promise<unknown>, name: string) => Promise<unknown>,
 ): Bound<Operations> {
   const entries = Object.entries(operations).map(([name, operation]) => [
     name,
-    (...args: never[]) => run((sql) => operation(sql, ...args)),
+    (...args: never[]) => run((sql) => operation(sql, ...args), name),
   ]);
   return Object.fromEntries(entries) as Bound<Operations>;
 }
 
 export function createNotebook(database: Database): Notebook {
-  const listeners = new Set<() => void>();
-  const writeAndTell: Database['write'] = async (task) => {
-    const result = await database.write(task);
-    listeners.forEach((listener) => listener());
-    return result;
-  };
+  /** For each read, the names in every statement that it has run. */
+  const sources = new Map<string, Set<string>>();
+
+  const readAndTrace = (task: (sql: Sql) => Promise<unknown>, name: string): Promise<unknown> =>
+    database.read((sql) =>
+      task(sql).finally(() => {
+        const names = sources.get(name) ?? new Set();
+        for (const statement of sql.statements) for (const word of namesIn(statement)) names.add(word);
+        sources.set(name, names);
+      }),
+    );
+
   return {
-    ...bind(READS, database.read),
-    ...bind(WRITES, writeAndTell),
-    ...bind(QUIET_WRITES, database.write),
-    keepDraft: drafts.createDraftKeeper(database),
+    ...bind(READS, readAndTrace),
+    ...bind(WRITES, database.write),
+    keepDraft: createDraftKeeper(database),
     scrub: database.scrub,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe: (listener) =>
+      database.onCommit((changed) => {
+        if (changed.size === 1 && changed.has('draft')) return;
+        listener((read) => [...changed].some((table) => sources.get(read)?.has(table)));
+      }),
   };
 }

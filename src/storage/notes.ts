@@ -1,9 +1,7 @@
 import { accept, noteBody } from '@/domain/limits';
 import type { Note } from '@/domain/model';
-import { fold } from '@/domain/text';
 import type { Sql } from './database';
-import { mustFind } from './fragments';
-import { markChanged } from './searchIndex';
+import { touchPerson } from './fragments';
 
 export interface OwnedNote extends Note {
   personName: string;
@@ -24,18 +22,15 @@ export async function openNote(
 
 export async function saveNote(sql: Sql, personId: string, id: string, typed: string): Promise<void> {
   const body = accept(noteBody, typed);
-  await markChanged(sql, personId);
-  const { seq } = await mustFind<{ seq: number }>(
-    sql,
-    'note',
+  await touchPerson(sql, personId);
+  await sql.run(
     `INSERT INTO note (id, personId, body, createdAt, updatedAt) VALUES (?1, ?2, ?3, ?4, ?4)
-     ON CONFLICT (id) DO UPDATE SET body = ?3, updatedAt = ?4 RETURNING seq`,
+     ON CONFLICT (id) DO UPDATE SET body = ?3, updatedAt = ?4`,
     id,
     personId,
     body,
     sql.now,
   );
-  await sql.run('INSERT OR REPLACE INTO noteSearch VALUES (?, ?)', seq, fold(body));
 }
 
 export async function deleteNote(sql: Sql, id: string): Promise<void> {

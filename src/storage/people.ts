@@ -1,13 +1,20 @@
-import { dayOf } from '@/domain/calendar';
 import { accept, tagLabel } from '@/domain/limits';
-import type { Connect, Detail, GiftIdea, Named, Note, Person, PersonSummary } from '@/domain/model';
+import type {
+  Connect,
+  Detail,
+  GiftIdea,
+  Named,
+  Note,
+  Person,
+  PersonSummary,
+  PlaceChoice,
+} from '@/domain/model';
 import { personForm, typedBirthday, typedNumber, type PersonForm } from '@/domain/personForm';
 import { uniqueKey } from '@/domain/text';
 import { setInCircle } from './circle';
 import type { Sql } from './database';
-import { linkToPlace } from './filing';
-import { PERSON_SUMMARY } from './fragments';
-import { markChanged } from './searchIndex';
+import { PERSON_SUMMARY, touchPerson } from './fragments';
+import { meetAt, takeOut } from './meetings';
 
 export interface Profile extends Person {
   details: Detail[];
@@ -27,8 +34,17 @@ export function listPeople(sql: Sql, limit: number): Promise<PersonSummary[]> {
   return sql.all(`SELECT ${PERSON_SUMMARY} FROM person ORDER BY seq DESC LIMIT ?`, limit);
 }
 
+export async function getPerson(sql: Sql, id: string): Promise<Person | null> {
+  const person = await sql.first<Person>(
+    `SELECT id, name, phone, birthdayMonth, birthdayDay, birthdayYear, photoUri, inCircle, rhythmDays,
+       addedToCircleAt, lastConnectAt, contactId, createdAt FROM person WHERE id = ?`,
+    id,
+  );
+  return person && { ...person, inCircle: Boolean(person.inCircle) };
+}
+
 export async function getProfile(sql: Sql, id: string): Promise<Profile | null> {
-  const person = await sql.first<Person>('SELECT * FROM person WHERE id = ?', id);
+  const person = await getPerson(sql, id);
   if (!person) return null;
   const theirs = <Row>(columns: string, from: string, order: string): Promise<Row[]> =>
     sql.all(`SELECT ${columns} FROM ${from} WHERE personId = ? ORDER BY ${order}`, id);
@@ -40,7 +56,6 @@ export async function getProfile(sql: Sql, id: string): Promise<Profile | null> 
   const gifts = await theirs<GiftIdea>('id, text, done', 'giftIdea', 'rowid');
   return {
     ...person,
-    inCircle: Boolean(person.inCircle),
     tags: tags.map(({ label }) => label),
     gifts: gifts.map((gift) => ({ ...gift, done: Boolean(gift.done) })),
     details: await theirs('id, text', 'detail', 'rowid'),
@@ -68,21 +83,32 @@ export async function setTags(sql: Sql, personId: string, typed: string[]): Prom
   await sql.run('DELETE FROM personTag WHERE personId = ?', personId);
   for (const label of labels) {
     const key = uniqueKey(label);
-    await sql.run('INSERT INTO tag VALUES (?, ?, ?) ON CONFLICT DO NOTHING', sql.newId(), label, key);
-    const link = `INSERT INTO personTag SELECT person.id, tag.id FROM person, tag
+    await sql.run(
+      'INSERT INTO tag (id, label, uniqueKey) VALUES (?, ?, ?) ON CONFLICT DO NOTHING',
+      sql.newId(),
+      label,
+      key,
+    );
+    const link = `INSERT INTO personTag (personId, tagId) SELECT person.id, tag.id FROM person, tag
       WHERE person.id = ? AND uniqueKey = ? ON CONFLICT DO NOTHING`;
     await sql.run(link, personId, key);
   }
-  await markChanged(sql, personId);
+  await touchPerson(sql, personId);
 }
 
-async function setPlaces(sql: Sql, personId: string, placeIds: string[]): Promise<void> {
-  await sql.run(
-    'DELETE FROM personPlace WHERE personId = ? AND placeId NOT IN (SELECT value FROM json_each(?))',
+async function setPlaces(sql: Sql, personId: string, places: PlaceChoice[]): Promise<void> {
+  const linked = await sql.all<{ placeId: string }>(
+    'SELECT placeId FROM personPlace WHERE personId = ?',
     personId,
-    JSON.stringify(placeIds),
   );
-  for (const placeId of placeIds) await linkToPlace(sql, personId, placeId);
+  for (const { placeId } of linked) {
+    if (!places.some(({ id }) => id === placeId))
+      await takeOut(sql, personId, { kind: 'place', id: placeId });
+  }
+  for (const place of places) {
+    if (!linked.some(({ placeId }) => placeId === place.id))
+      await meetAt(sql, [personId], { kind: 'place', ...place });
+  }
 }
 
 export async function editPerson(
@@ -91,7 +117,7 @@ export async function editPerson(
   typed: PersonForm,
   photo: string | null,
 ): Promise<void> {
-  const form = accept(personForm(dayOf(sql.now)), typed);
+  const form = accept(personForm(sql.today), typed);
   const { birthdayMonth, birthdayDay, birthdayYear } = typedBirthday(form);
   await setInCircle(sql, id, form.inCircle, typedNumber(form.rhythmDays));
   await sql.run(
@@ -106,17 +132,13 @@ export async function editPerson(
     id,
   );
 
-  await setPlaces(
-    sql,
-    id,
-    form.places.map((place) => place.id),
-  );
+  await setPlaces(sql, id, form.places);
   await setTags(sql, id, form.newTag ? [...form.tags, form.newTag] : form.tags);
 }
 
 export async function setPhoto(sql: Sql, id: string, photo: string | null): Promise<void> {
   await sql.run('UPDATE person SET photoUri = ? WHERE id = ?', photo, id);
-  await markChanged(sql, id);
+  await touchPerson(sql, id);
 }
 
 export async function setContactId(sql: Sql, id: string, contactId: string): Promise<void> {

@@ -1,7 +1,8 @@
+import { shiftDay } from '@/domain/calendar';
 import { accept, placeName } from '@/domain/limits';
-import type { PersonSummary, Place, PlaceKind } from '@/domain/model';
+import type { Named, PersonSummary, Place, PlaceChoice, PlaceKind } from '@/domain/model';
 import { Refusal } from '@/domain/refusal';
-import { fold, uniqueKey } from '@/domain/text';
+import { uniqueKey } from '@/domain/text';
 import type { Sql } from './database';
 import { holdsAll, mustFind, PERSON_SUMMARY } from './fragments';
 
@@ -13,14 +14,15 @@ export interface Regular extends PersonSummary {
   metCount: number;
 }
 
-const COUNTED_PLACE = 'id, name, kind, (SELECT count(*) FROM personPlace WHERE placeId = id) AS peopleCount';
+const COUNTED_PLACE =
+  'id, name, kind, (SELECT count(DISTINCT personId) FROM meeting WHERE placeId = id) AS peopleCount';
 
 /** The last used first. `words` are folded, and all must be in the name. */
 export function listPlaces(sql: Sql, limit: number, words: string[] = []): Promise<CountedPlace[]> {
   return sql.all(
     `SELECT ${COUNTED_PLACE} FROM (
        SELECT id, name, kind, rowid AS position,
-         max(createdAt, coalesce((SELECT max(lastMetAt) FROM personPlace WHERE placeId = id), '')) AS usedAt
+         max(createdAt, coalesce((SELECT max(metAt) FROM meeting WHERE placeId = id), '')) AS usedAt
        FROM place WHERE ${holdsAll('folded', words, 2)} ORDER BY usedAt DESC, position DESC LIMIT ?1
      ) ORDER BY usedAt DESC, position DESC`,
     limit,
@@ -39,8 +41,9 @@ export function getPlaceNamed(sql: Sql, name: string): Promise<Place | null> {
 /** The most often met first, then the most recently met. */
 export function listRegulars(sql: Sql, placeId: string, limit: number): Promise<Regular[]> {
   return sql.all(
-    `SELECT ${PERSON_SUMMARY}, metCount FROM personPlace JOIN person ON person.id = personId
-     WHERE placeId = ? ORDER BY metCount DESC, lastMetAt DESC, personPlace.rowid DESC LIMIT ?`,
+    `SELECT ${PERSON_SUMMARY}, metCount FROM (
+       SELECT * FROM personPlace WHERE placeId = ? ORDER BY metCount DESC, lastMetAt DESC, position DESC LIMIT ?
+     ) JOIN person ON person.id = personId ORDER BY metCount DESC, lastMetAt DESC, position DESC`,
     placeId,
     limit,
   );
@@ -56,21 +59,45 @@ async function acceptName(sql: Sql, typed: string, ownId?: string): Promise<stri
 export async function addPlace(sql: Sql, typedName: string, kind: PlaceKind): Promise<Place> {
   const name = await acceptName(sql, typedName);
   const id = sql.newId();
-  const insert = 'INSERT INTO place (id, name, kind, createdAt, uniqueKey, folded) VALUES (?, ?, ?, ?, ?, ?)';
-  await sql.run(insert, id, name, kind, sql.now, uniqueKey(name), fold(name));
+  const insert = `INSERT INTO place (id, name, kind, createdAt, uniqueKey, folded) VALUES (?, ?, ?, ?, ?, '')`;
+  await sql.run(insert, id, name, kind, sql.now, uniqueKey(name));
   return { id, name, kind };
 }
 
-export async function findOrAddPlace(sql: Sql, name: string): Promise<Place> {
-  return (await getPlaceNamed(sql, name)) ?? addPlace(sql, name, 'other');
+/** The stored place that a choice means, made now if need be. */
+export async function settlePlace(
+  sql: Sql,
+  { id, name }: PlaceChoice,
+): Promise<{ id: string; isNew: boolean }> {
+  const found = await sql.first<{ id: string }>(
+    'SELECT id FROM place WHERE id = ?1 OR uniqueKey = ?2 ORDER BY id IS ?1 DESC LIMIT 1',
+    id,
+    uniqueKey(name),
+  );
+  return { id: (found ?? (await addPlace(sql, name, 'other'))).id, isNew: !found };
 }
 
 export async function editPlace(sql: Sql, id: string, typedName: string, kind: PlaceKind): Promise<void> {
   const name = await acceptName(sql, typedName, id);
-  const update = 'UPDATE place SET name = ?, kind = ?, uniqueKey = ?, folded = ? WHERE id = ? RETURNING 1';
-  await mustFind(sql, 'place', update, name, kind, uniqueKey(name), fold(name), id);
+  const update = 'UPDATE place SET name = ?, kind = ?, uniqueKey = ? WHERE id = ? RETURNING 1';
+  await mustFind(sql, 'place', update, name, kind, uniqueKey(name), id);
 }
 
 export async function deletePlace(sql: Sql, id: string): Promise<void> {
+  await sql.run('DELETE FROM meeting WHERE placeId = ? AND day IS NULL', id);
   await sql.run('DELETE FROM place WHERE id = ?', id);
+}
+
+const USUAL_PLACE_DAYS = 60;
+
+/** The place used last, then those used on most days lately. */
+export function listLikelyPlaces(sql: Sql, limit: number): Promise<Named[]> {
+  return sql.all(
+    `WITH used AS (
+       SELECT id, name, (SELECT max(metAt) FROM meeting WHERE placeId = id) AS usedAt FROM place WHERE usedAt >= ?1)
+     SELECT id, name FROM used ORDER BY usedAt = (SELECT max(usedAt) FROM used) DESC,
+       (SELECT count(DISTINCT day) FROM meeting WHERE placeId = id AND metAt >= ?1) DESC, usedAt DESC LIMIT ?2`,
+    shiftDay(sql.today, -USUAL_PLACE_DAYS),
+    limit,
+  );
 }

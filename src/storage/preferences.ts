@@ -1,4 +1,3 @@
-import { dayOf } from '@/domain/calendar';
 import { accept, cardForm } from '@/domain/limits';
 import type { MyCard } from '@/domain/model';
 import type { Timetable } from '@/domain/reminders';
@@ -14,12 +13,22 @@ export async function saveCard(sql: Sql, typed: MyCard): Promise<void> {
   await sql.run('UPDATE myCard SET name = ?, phone = ?, email = ?', name, phone, email);
 }
 
-export async function getReminderHour(sql: Sql): Promise<number> {
-  return (await mustFind<{ hour: number }>(sql, 'setting', 'SELECT reminderHour AS hour FROM settings')).hour;
+export interface ReminderSettings {
+  hour: number;
+  wantsDue: boolean;
+  wantsBirthdays: boolean;
 }
 
-export async function setReminderHour(sql: Sql, hour: number): Promise<void> {
-  await sql.run('UPDATE settings SET reminderHour = ?', hour);
+export async function getReminderSettings(sql: Sql): Promise<ReminderSettings> {
+  const query = 'SELECT reminderHour AS hour, wantsDue, wantsBirthdays FROM settings';
+  const { hour, wantsDue, wantsBirthdays } = await mustFind<ReminderSettings>(sql, 'setting', query);
+  return { hour, wantsDue: Boolean(wantsDue), wantsBirthdays: Boolean(wantsBirthdays) };
+}
+
+export async function setReminderSettings(sql: Sql, change: Partial<ReminderSettings>): Promise<void> {
+  const { hour, wantsDue, wantsBirthdays } = { ...(await getReminderSettings(sql)), ...change };
+  const update = 'UPDATE settings SET reminderHour = ?, wantsDue = ?, wantsBirthdays = ?';
+  await sql.run(update, hour, Number(wantsDue), Number(wantsBirthdays));
 }
 
 export async function getTimetable(sql: Sql): Promise<Timetable> {
@@ -35,6 +44,6 @@ export async function keepTimetable(sql: Sql, timetable: Timetable): Promise<voi
   await sql.run(
     'UPDATE settings SET timetable = ?, lastReminderRun = ?',
     JSON.stringify(timetable),
-    dayOf(sql.now),
+    sql.today,
   );
 }

@@ -1,6 +1,6 @@
-import { fold } from '@/domain/text';
+import { fold, uniqueKey } from '@/domain/text';
 import type { Sql } from './database';
-import { mustFind } from './fragments';
+import { insertAll } from './fragments';
 
 /** Every text by which a person is found besides their name, as a JSON array. */
 export const PERSON_TEXTS = `(SELECT json_group_array(text) FROM (
@@ -9,33 +9,55 @@ export const PERSON_TEXTS = `(SELECT json_group_array(text) FROM (
   UNION ALL SELECT text FROM giftIdea WHERE personId = person.id
   UNION ALL SELECT stuck FROM connect WHERE personId = person.id))`;
 
-export interface PersonTexts {
+interface Stale {
+  kind: 'person' | 'note' | 'place' | 'gathering';
   seq: number;
-  name: string;
+  own: string;
   texts: string;
 }
 
-export function searchRowFor({ seq, name, texts }: PersonTexts): {
-  seq: number;
-  foldedName: string;
-  folded: string;
-} {
-  // The spaces around the name let a query ask for the start of a word, or for a whole one.
-  return {
+const staleRows = (table: Stale['kind'], own: string, texts = `'[]'`): string =>
+  `SELECT '${table}' AS kind, ${table}.rowid AS seq, ${own} AS own, ${texts} AS texts
+   FROM staleText CROSS JOIN ${table} USING (id) WHERE staleText.kind = '${table}'`;
+
+const STALE = [
+  staleRows('person', 'name', PERSON_TEXTS),
+  staleRows('note', 'body'),
+  staleRows('place', 'name'),
+  staleRows('gathering', 'name'),
+].join(' UNION ALL ');
+
+/** The table in which triggers note what `refreshDerivedText` has to work out again. */
+export const STALE_TEXT = 'staleText';
+
+/** Ends every transaction that can have changed searchable text. */
+export async function refreshDerivedText(sql: Sql): Promise<void> {
+  const stale = await sql.all<Stale>(STALE);
+  const ofKind = (wanted: Stale['kind']): Stale[] => stale.filter(({ kind }) => kind === wanted);
+  const people = ofKind('person').map(({ seq, own, texts }) => ({
     seq,
-    foldedName: ` ${fold(name)} `,
-    folded: fold([name, ...(JSON.parse(texts) as string[])].join(' ')),
-  };
+    // The spaces around the name let a query ask for the start of a word, or for a whole one.
+    foldedName: ` ${fold(own)} `,
+    folded: fold([own, ...(JSON.parse(texts) as string[])].join(' ')),
+  }));
+  await insertAll(sql, 'personSearch', people, 'REPLACE');
+  const notes = ofKind('note').map(({ seq, own }) => ({ seq, folded: fold(own) }));
+  await insertAll(sql, 'noteSearch', notes, 'REPLACE');
+  for (const { kind, seq, own } of [...ofKind('place'), ...ofKind('gathering')]) {
+    await sql.run(`UPDATE ${kind} SET folded = ? WHERE rowid = ?`, fold(own), seq);
+  }
+  await sql.run('DELETE FROM staleText');
 }
 
-export async function indexPerson(sql: Sql, person: PersonTexts): Promise<void> {
-  const { seq, foldedName, folded } = searchRowFor(person);
-  await sql.run('INSERT OR REPLACE INTO personSearch VALUES (?, ?, ?)', seq, foldedName, folded);
-}
-
-/** Ends every write that changes a person or what is written about them. */
-export async function markChanged(sql: Sql, personId: string, at: string = sql.now): Promise<void> {
-  await sql.run('UPDATE person SET updatedAt = ? WHERE id = ?', at, personId);
-  const query = `SELECT seq, name, ${PERSON_TEXTS} AS texts FROM person WHERE id = ?`;
-  await indexPerson(sql, await mustFind<PersonTexts>(sql, 'person', query, personId));
+/** For a migration that follows a change to `fold` or `uniqueKey`. */
+export async function rebuildDerivedText(sql: Sql): Promise<void> {
+  for (const table of ['person', 'note', 'place', 'gathering']) {
+    await sql.run(`INSERT OR IGNORE INTO staleText (kind, id) SELECT '${table}', id FROM ${table}`);
+  }
+  for (const [table, column] of Object.entries({ place: 'name', tag: 'label' })) {
+    const rows = await sql.all<{ id: string; text: string }>(`SELECT id, ${column} AS text FROM ${table}`);
+    for (const { id, text } of rows) {
+      await sql.run(`UPDATE ${table} SET uniqueKey = ? WHERE id = ?`, uniqueKey(text), id);
+    }
+  }
 }

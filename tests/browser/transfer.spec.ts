@@ -50,7 +50,7 @@ test('each kind of bad zip gets a message naming the cause, and changes nothing'
     [zipOf(files).subarray(0, 900), /isn’t a complete zip/],
     [zipOf({ 'letter.txt': strToU8('Hello') }), /isn’t a Friendship Notebook export/],
     [flipped, /isn’t a complete zip/],
-    [withJson({ schemaVersion: 2 }), /newer version/],
+    [withJson({ schemaVersion: 3 }), /newer version/],
     [zipOf({ ...files, '../outside.jpg': strToU8('x') }), /unsafe paths/],
     [zipOf({ ...files, 'photos/huge.jpg': new Uint8Array(11 * 1024 * 1024) }), /limit is 10 MB a photo/],
     [zipOf({ 'notebook.json': files['notebook.json'] }), /photo of .* is missing/],
@@ -65,7 +65,7 @@ test('each kind of bad zip gets a message naming the cause, and changes nothing'
 
 test('a restore that fails at the last write leaves no row and no photo', async ({ app, page }) => {
   await app.open('/settings');
-  await app.failSql(/UPDATE settings/, 'database or disk is full');
+  await app.failSql(/INTO settings/, 'database or disk is full');
   await giveFile(app, app.row('Restore'), zipOf(files));
   await expect(app.text(/Couldn’t restore: this device is out of space/)).toBeVisible();
   expect(await app.sql('SELECT * FROM person')).toEqual([]);

@@ -1,5 +1,8 @@
 import * as fc from 'fast-check';
-import { memoryNotebook, names } from '../support/memoryNotebook';
+import { memoryNotebook, names, personForm } from '../support/memoryNotebook';
+
+const PHONE = { kind: 'phone', phone: '07700 900123' };
+const BIRTHDAY = { kind: 'birthday', birthdayDay: 3, birthdayMonth: 5, birthdayYear: null };
 
 test.each([
   'Tanaka',
@@ -56,12 +59,13 @@ test.each([
   ['Café', 'CAFE\u0301'],
   ['Straße', 'STRASSE'],
 ])('the places %s and %s are one', async (first, second) => {
-  const { notebook } = await memoryNotebook();
+  const { notebook, capture } = await memoryNotebook();
   const place = await notebook.addPlace(first, 'other');
   await expect(notebook.addPlace(second, 'other')).rejects.toThrow(
     `You already have a place called ${first}.`,
   );
-  expect((await notebook.findOrAddPlace(second)).id).toBe(place.id);
+  await capture('Ravi', '', { place: { id: null, name: second } });
+  expect(await notebook.listPlaces(9)).toMatchObject([{ id: place.id, peopleCount: 1 }]);
 });
 
 test('places come most recently used first', async () => {
@@ -86,26 +90,61 @@ test('deleting a gathering or a place deletes no person', async () => {
 test.each(['a new person', 'a repeat meeting'])(
   'a failure at any statement of %s changes nothing',
   async (kind) => {
-    const { notebook, connection, capture, startGathering, dump } = await memoryNotebook();
-    const known = await capture('Ravi');
+    const { notebook, capture, draft, startGathering, dump, failAtEachStatement } = await memoryNotebook();
+    const known = (await capture('Ravi')).person;
+    await notebook.setInCircle(known.id, true);
     await startGathering('Wedding', await notebook.addPlace('Barn', 'other'));
-    const place = await notebook.addPlace('Gym', 'gym');
-    const metAgainId = kind === 'a new person' ? null : known.person.id;
+    const metAgainId = kind === 'a new person' ? null : known.id;
+    const unsaved = await draft('Ravi', 'Keeps bees', {
+      place: { id: null, name: 'Gym' },
+      metAgainId,
+      facts: [PHONE, BIRTHDAY],
+    });
+    await notebook.keepDraft('capture', unsaved.id, unsaved);
     const before = dump();
-
-    let failures = 0;
-    for (;;) {
-      let seen = 0;
-      connection.before = () => {
-        if (seen++ === failures) throw new Error('disk I/O error');
-      };
-      if (await capture('Ravi', 'Keeps bees', { place, metAgainId }).catch(() => null)) break;
-      expect(dump()).toEqual(before);
-      failures++;
-    }
-    expect(failures).toBeGreaterThan(8);
+    const failures = await failAtEachStatement(
+      () => notebook.saveCapture(unsaved),
+      () => expect(dump()).toEqual(before),
+    );
+    expect(failures).toBeGreaterThan(10);
   },
 );
+
+test('a number, a birthday, a day and a second person are filed with the capture', async () => {
+  const { notebook, capture } = await memoryNotebook();
+  const facts = [
+    PHONE,
+    BIRTHDAY,
+    { kind: 'day', day: '2027-01-05' },
+    { kind: 'pair', names: ['Tom', 'Jess'] },
+  ];
+  const { people } = await capture('Tom and Jess', 'Just moved here', {
+    facts,
+    place: { id: null, name: 'School' },
+  });
+  const both = { details: [{ text: 'Just moved here' }], places: [{ name: 'School' }] };
+  expect(await Promise.all(people.map(({ id }) => notebook.getProfile(id)))).toMatchObject([
+    { ...both, name: 'Tom', phone: PHONE.phone, birthdayDay: 3, birthdayMonth: 5 },
+    { ...both, name: 'Jess', phone: null, birthdayDay: null },
+  ]);
+  expect((await notebook.exportAll()).meetings).toMatchObject(
+    Array(2).fill({ day: '2027-01-05', isTimed: false }),
+  );
+});
+
+test('meeting a circle friend again counts as one visit that day, unless the chip is taken off', async () => {
+  const { notebook, capture, draft, passDays } = await memoryNotebook();
+  const { id } = (await capture('Ana')).person;
+  await notebook.setInCircle(id, true);
+  passDays(40);
+  await notebook.saveCapture({ ...(await draft('Ana', '', { metAgainId: id })), leftOut: ['visit'] });
+  expect((await notebook.getProfile(id)).connects).toEqual([]);
+  for (const detail of ['New job', 'New flat']) await capture('Ana', detail, { metAgainId: id });
+  expect(await notebook.getProfile(id)).toMatchObject({
+    lastConnectAt: '2027-02-15',
+    connects: [{ type: 'visit' }],
+  });
+});
 
 describe('Met before?', () => {
   test('offers three: whole names, then people known at the place, then the newest', async () => {
@@ -137,7 +176,8 @@ describe('Undo', () => {
   const step = fc.record({
     name: fc.constantFrom('Ana', 'Kai', 'Seán', '王'),
     detail: fc.constantFrom('', 'Keeps bees', 'Rows'),
-    place: fc.nat(2),
+    place: fc.nat(3),
+    facts: fc.subarray([PHONE, BIRTHDAY]),
     again: fc.option(fc.nat()),
     daysLater: fc.nat(2),
     newGathering: fc.boolean(),
@@ -151,22 +191,28 @@ describe('Undo', () => {
           null,
           await notebook.addPlace('Gym', 'gym'),
           await notebook.addPlace('Barn', 'other'),
+          { id: null, name: 'New café' },
         ];
-        for (const { name, detail, place, again, daysLater, newGathering } of steps) {
+        for (const { name, detail, place, facts, again, daysLater, newGathering } of steps) {
           passDays(daysLater);
           const active = await notebook.getActiveGathering();
           if (newGathering) await startGathering('Party', places[daysLater], active?.id);
           const people = await notebook.listPeople(9);
           const options = {
+            facts,
             place: places[place],
             metAgainId: people[(again ?? NaN) % people.length]?.id ?? null,
           };
 
+          if (people[0]) await notebook.setInCircle(people[0].id, true);
           const before = dump();
           const receipt = await capture(name, detail, options);
-          await notebook.undoCapture(receipt);
-          expect({ ...dump(), draft: [] }).toEqual({ ...before, draft: [] });
-          expect((await notebook.listDrafts()).at(-1)).toMatchObject({ name, detail });
+          expect(await notebook.undoCapture(receipt)).toMatchObject({
+            detail,
+            chosen: receipt.draft.chosen,
+            isUndone: true,
+          });
+          expect(dump()).toEqual(before);
           await capture(name, detail, options);
         }
       }),
@@ -178,21 +224,44 @@ describe('Undo', () => {
     const { notebook, capture } = await memoryNotebook();
     const receipt = await capture('Ravi');
     await notebook.saveNote(receipt.person.id, 'note', 'A long talk');
+    expect(await notebook.canUndoCapture(receipt)).toBe(false);
     await expect(notebook.undoCapture(receipt)).rejects.toThrow(/has changed since/);
     expect((await notebook.openNote('note')).body).toBe('A long talk');
   });
 });
 
 test('fast typing makes one draft write, which never outlives the save', async () => {
-  const { notebook, connection } = await memoryNotebook();
+  const kit = await memoryNotebook();
+  const { notebook, connection } = kit;
+  const draft = await kit.draft('Ravi');
   let draftWrites = 0;
-  connection.before = (sql) => void (draftWrites += Number(sql.includes('INSERT INTO draft')));
-  const draft = { id: 'draft', name: 'Ravi', detail: '', place: null };
+  connection.before = (sql) => void (draftWrites += Number(sql.includes('INTO draft')));
   await Promise.all([
-    ...['R', 'Ra', 'Rav', 'Ravi'].map((name) => notebook.keepDraft({ ...draft, name })),
+    ...['R', 'Ra', 'Rav', 'Ravi'].map((name) => notebook.keepDraft('capture', draft.id, { ...draft, name })),
     notebook.listDrafts().then((drafts) => expect(drafts).toEqual([draft])),
-    notebook.saveCapture({ draft, metAgainId: null, gatheringId: null, gatheringPlaceId: null }),
+    notebook.saveCapture(draft),
   ]);
   expect(draftWrites).toBe(1);
   expect(await notebook.listDrafts()).toEqual([]);
+});
+
+test('a waiting draft follows renames, and lets go of what was deleted', async () => {
+  const { notebook, capture, draft, startGathering } = await memoryNotebook();
+  const { id } = (await capture('Pryia')).person;
+  const gym = await notebook.addPlace('Gym', 'gym');
+  const gatheringId = await startGathering('Party');
+  const waiting = await draft('Pryia', 'Runs', { metAgainId: id, place: gym });
+  await notebook.keepDraft('capture', waiting.id, waiting);
+  await notebook.editPerson(id, personForm({ name: 'Priya' }), null);
+  await notebook.editPlace(gym.id, 'Pool', 'gym');
+  expect(await notebook.listDrafts()).toMatchObject([
+    { name: 'Priya', metAgain: { id }, chosen: [{ name: 'Pool' }] },
+  ]);
+
+  await notebook.deletePerson(id);
+  await notebook.deletePlace(gym.id);
+  await notebook.deleteGathering(gatheringId);
+  expect(await notebook.listDrafts()).toMatchObject([
+    { detail: 'Runs', metAgain: null, preset: [], chosen: [] },
+  ]);
 });

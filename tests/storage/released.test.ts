@@ -3,12 +3,15 @@ import { strFromU8, unzipSync } from 'fflate';
 import { readExport } from '@/domain/readExport';
 import { memoryNotebook, names } from '../support/memoryNotebook';
 
-// Both files hold one notebook, as release 1.0.0 wrote it. They are never regenerated.
-const database = readFileSync('tests/fixtures/notebook-v1.db');
-const files = unzipSync(readFileSync('tests/fixtures/export-v1.zip'));
-const { schemaVersion, exportedAt, ...content } = JSON.parse(strFromU8(files['notebook.json']));
+// Each pair of files holds one notebook, as the release with that format wrote it. They are never regenerated.
+function fixtures(version) {
+  const files = unzipSync(readFileSync(`tests/fixtures/export-v${version}.zip`));
+  const { schemaVersion, exportedAt, ...content } = JSON.parse(strFromU8(files['notebook.json']));
+  expect([schemaVersion, exportedAt.slice(0, 4)]).toEqual([version, '2027']);
+  return { database: readFileSync(`tests/fixtures/notebook-v${version}.db`), files, content };
+}
 
-async function expectWhole(notebook) {
+async function expectWhole(notebook, { files, content }) {
   expect(await notebook.exportAll()).toMatchObject(content);
   const found = await notebook.search('sean hive', { people: 9, notes: 9, gatherings: 9, places: 9 });
   expect(await notebook.getProfile(found.people[0].id)).toMatchObject({
@@ -27,17 +30,22 @@ async function expectWhole(notebook) {
   expect(files).toHaveProperty([`photos/${(await notebook.listPhotoNames())[0]}`]);
 }
 
-test('a version 1 database opens whole, with its draft, and takes new writes', async () => {
-  const { notebook, capture, rows } = await memoryNotebook(undefined, database);
-  await expectWhole(notebook);
-  expect(names(await notebook.listDrafts())).toEqual(['Half a na']);
-  await capture('Ravi');
-  expect(rows('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
-});
+describe.each([1])('version %i', (version) => {
+  test('of the database opens whole, with its draft, and takes new writes', async () => {
+    const released = fixtures(version);
+    const { notebook, rows } = await memoryNotebook(undefined, released.database);
+    await expectWhole(notebook, released);
+    const drafts = await notebook.listDrafts();
+    expect(drafts).toMatchObject([{ name: 'Half a na', preset: [{ kind: 'gathering', name: 'Choir' }] }]);
+    await notebook.saveCapture(drafts[0]);
+    expect((await notebook.getActiveGathering()).peopleCount).toBe(2);
+    expect(rows('PRAGMA integrity_check')).toEqual([{ integrity_check: 'ok' }]);
+  });
 
-test('a version 1 export restores whole', async () => {
-  expect([schemaVersion, exportedAt.slice(0, 4)]).toEqual([1, '2027']);
-  const { notebook } = await memoryNotebook();
-  await notebook.restoreAll(readExport(files['notebook.json']));
-  await expectWhole(notebook);
+  test('of the export restores whole', async () => {
+    const released = fixtures(version);
+    const { notebook } = await memoryNotebook();
+    await notebook.restoreAll(readExport(released.files['notebook.json']));
+    await expectWhole(notebook, released);
+  });
 });

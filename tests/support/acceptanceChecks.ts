@@ -169,7 +169,7 @@ export const CHECKS = [
       await app.tap('Settings');
       const { 'notebook.json': json, ...photos } = unzipSync(await exportZip(app));
       const { schemaVersion, persons } = JSON.parse(strFromU8(json));
-      expect([schemaVersion, persons.length]).toEqual([1, 2]);
+      expect([schemaVersion, persons.length]).toEqual([2, 2]);
       expect(Object.keys(photos).sort()).toEqual(persons.map(({ photoUri }) => `photos/${photoUri}`).sort());
       for (const jpeg of Object.values(photos)) expect([...jpeg.slice(0, 3)]).toEqual([0xff, 0xd8, 0xff]);
     },

@@ -1,4 +1,5 @@
 import { strToU8, zipSync } from 'fflate';
+import { meetingsFromLinks } from '../../src/domain/version1Links';
 
 const SYLLABLES =
   'an be ca do el fa gi ha in jo ka le mi no or pa qui ra sa té ul vi wa xe ya zo mar ten sol rik'.split(' ');
@@ -10,10 +11,10 @@ export function seededRandom(seed) {
 }
 
 /**
- * An export's JSON with made-up words. Each person has a detail, two 40-word notes, a gathering and
+ * A version 1 export's JSON with made-up words. Each person has a detail, two 40-word notes, a gathering and
  * a place; one in twenty is in the circle. Words follow Zipf's law over a vocabulary of 20,000.
  */
-export function generateNotebook(size, seed, { withPhotos = false } = {}) {
+export function generateVersion1(size, seed, { withPhotos = false } = {}) {
   const random = seededRandom(seed);
   const below = (limit) => Math.floor(random() * limit);
   const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
@@ -90,6 +91,13 @@ export function generateNotebook(size, seed, { withPhotos = false } = {}) {
     myCard: { name: '', phone: '', email: '' },
     settings: { reminderHour: 9, lastReminderRun: null },
   };
+}
+
+/** The same notebook as this release exports it. */
+export function generateNotebook(size, seed, options?) {
+  const old = generateVersion1(size, seed, options);
+  const settings = { ...old.settings, wantsDue: true, wantsBirthdays: true };
+  return { ...old, schemaVersion: 2, meetings: meetingsFromLinks(old), settings };
 }
 
 /** The files of an export. `photoOf` gives each photo's bytes. */

@@ -1,4 +1,6 @@
 import initSqlJs from 'sql.js';
+import { dayOf } from '../../src/domain/calendar';
+import { blankDraft } from '../../src/domain/draft';
 import { openDatabase } from '../../src/storage/database';
 import { createNotebook } from '../../src/storage/notebook';
 
@@ -45,27 +47,61 @@ export async function memoryNotebook(start = '2027-01-06T12:00:00', bytes?) {
   const now = () => new Date((clock.time += 1000));
   const notebook = createNotebook(await openDatabase(connection, { now, newId }));
   const tables = connection
-    .rows("SELECT name FROM sqlite_schema WHERE type = 'table'")
+    .rows("SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'")
     .map(({ name }) => name);
+  const today = () => dayOf(new Date(clock.time));
+  /** A draft as the sheet would open it: under the active gathering, unless another is named. */
+  async function draft(
+    name,
+    detail = '',
+    { place = null, metAgainId = null, gatheringId = null, facts = [] } = {},
+  ) {
+    const metAgain = metAgainId && {
+      typed: name,
+      id: metAgainId,
+      ...(await notebook.getKnownPerson(metAgainId)),
+    };
+    const chosen = [...(place ? [{ kind: 'place', id: place.id, name: place.name }] : []), ...facts];
+    return {
+      ...blankDraft(newId(), today(), await notebook.getPreset(gatheringId, null)),
+      name,
+      detail,
+      metAgain,
+      chosen,
+    };
+  }
   return {
     notebook,
     connection,
     newId,
+    today,
+    draft,
     rows: connection.rows,
     passDays: (days) => void (clock.time += days * 24 * 60 * 60 * 1000),
     dump: () => Object.fromEntries(tables.map((table) => [table, connection.rows(`SELECT * FROM ${table}`)])),
-    /** Saves as the sheet does: under the active gathering and its place. */
-    async capture(name, detail = '', { place = null, metAgainId = null } = {}) {
-      const gathering = await notebook.getActiveGathering();
-      return notebook.saveCapture({
-        draft: { id: newId(), name, detail, place },
-        metAgainId,
-        gatheringId: gathering?.id ?? null,
-        gatheringPlaceId: gathering?.placeId ?? null,
-      });
+    async capture(...args) {
+      const receipt = await notebook.saveCapture(await draft(...args));
+      return { ...receipt, person: receipt.people[0] };
     },
     startGathering: (name, place = null, endingId = null) =>
-      notebook.startGathering({ name, placeId: place?.id ?? null, endingId }),
+      notebook.startGathering({ name, place, guestIds: [], ending: endingId && { id: endingId } }),
+    /** Makes each statement of the action fail in turn, until it gets through. Gives the number of failures. */
+    async failAtEachStatement(action, afterFailure) {
+      for (let failures = 0; ; failures++) {
+        let seen = 0;
+        connection.before = () => {
+          if (seen++ === failures) throw new Error('disk I/O error');
+        };
+        const error = await action().then(
+          () => null,
+          (thrown) => thrown,
+        );
+        connection.before = () => undefined;
+        if (!error) return failures;
+        if (error.message !== 'disk I/O error') throw error;
+        await afterFailure();
+      }
+    },
   };
 }
 

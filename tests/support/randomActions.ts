@@ -1,7 +1,6 @@
 import * as fc from 'fast-check';
-import { dayOf, shiftDay } from '../../src/domain/calendar';
+import { shiftDay } from '../../src/domain/calendar';
 import { Refusal } from '../../src/domain/refusal';
-import { replacePhoto } from '../../src/state/photoKeeping';
 import { personForm } from './memoryNotebook';
 
 const text = fc.oneof(
@@ -25,12 +24,25 @@ const ACTIONS = {
   capture: (kit, { text, place }) => kit.capture(text, text, { place }),
   meetAgain: (kit, { text, place, person }) => kit.capture('Again', text, { place, metAgainId: person.id }),
   undo: async (kit, { text, place }) => kit.notebook.undoCapture(await kit.capture(text, '', { place })),
-  startGathering: (kit, { text, place, gathering }) => kit.startGathering(text, place, gathering.id),
-  endGathering: ({ notebook }, { gathering }) => notebook.endGathering(gathering.id),
-  renameGathering: ({ notebook }, { gathering, text }) => notebook.renameGathering(gathering.id, text),
+  startGathering: async (kit, { text, place }) =>
+    kit.startGathering(text, place, (await kit.notebook.getActiveGathering())?.id),
+  endGathering: ({ notebook }, { gathering }) => notebook.endGathering({ id: gathering.id }),
+  editGathering: ({ notebook, today }, { gathering, text, place, number }) =>
+    notebook.editGathering(gathering.id, {
+      name: text,
+      place,
+      firstDay: shiftDay(today(), -number),
+      lastDay: today(),
+    }),
   deleteGathering: ({ notebook }, { gathering }) => notebook.deleteGathering(gathering.id),
+  joinGathering: ({ notebook }, { gathering, person }) =>
+    notebook.meetAt([person.id], { kind: 'gathering', id: gathering.id }, true),
   leaveGathering: ({ notebook }, { gathering, person }) =>
-    notebook.removeFromGathering(person.id, gathering.id),
+    notebook.takeOut(person.id, { kind: 'gathering', id: gathering.id }),
+  leavePlace: ({ notebook }, { place, person }) =>
+    notebook.takeOut(person.id, { kind: 'place', id: place?.id ?? '' }),
+  merge: async ({ notebook }, { person }) =>
+    notebook.mergeInto(person.id, (await notebook.listPeople(1))[0]?.id ?? '', {}),
   addPlace: ({ notebook }, { text }) => notebook.addPlace(text, 'cafe'),
   editPlace: ({ notebook }, { place, text }) => notebook.editPlace(place?.id ?? '', text, 'gym'),
   deletePlace: ({ notebook }, { place }) => notebook.deletePlace(place?.id ?? ''),
@@ -47,42 +59,44 @@ const ACTIONS = {
   logConnect: ({ notebook }, { person, text, number }) =>
     notebook.logConnect(person.id, {
       type: ['message', 'call', 'other'][number % 3],
-      occurredOn: shiftDay(dayOf('2027-01-06T12:00'), -number),
+      occurredOn: shiftDay('2027-01-06', -number),
       stuck: text,
     }),
   deleteConnect: ({ notebook }, { connect }) => notebook.deleteConnect(connect.personId, connect.id),
-  editPerson: ({ notebook }, { person, text, number, place }) =>
-    replacePhoto(person.photoUri, number % 2 ? text || 'photo' : null, (photo) => {
-      const birthday = { birthdayDay: '14', birthdayMonth: '5', birthdayYear: number % 2 ? '1990' : '' };
-      const fields = {
-        name: text,
-        tags: ['chess'],
-        places: place ? [place] : [],
-        inCircle: number > 4,
-        ...birthday,
-      };
-      return notebook.editPerson(person.id, personForm(fields), photo);
-    }),
-  deletePerson: ({ notebook }, { person }) =>
-    replacePhoto(person.photoUri, null, () => notebook.deletePerson(person.id)),
+  editPerson({ notebook, newId }, { person, text, number, place }) {
+    const birthday = { birthdayDay: '14', birthdayMonth: '5', birthdayYear: number % 2 ? '1990' : '' };
+    const fields = {
+      name: text,
+      tags: ['chess'],
+      places: place ? [place] : [],
+      inCircle: number > 4,
+      ...birthday,
+    };
+    return notebook.editPerson(person.id, personForm(fields), number % 2 ? `${newId()}.jpg` : null);
+  },
+  deletePerson: ({ notebook }, { person }) => notebook.deletePerson(person.id),
   saveCard: ({ notebook }, { text }) => notebook.saveCard({ name: text, phone: '0123', email: '' }),
   passDay: async (kit) => kit.passDays(1),
 };
 
-const name = fc.constantFrom(
-  ...Object.keys(ACTIONS),
-  'capture',
-  'capture',
-  'capture',
-  'editPerson',
-  'addPlace',
-);
+export const ACTION_NAMES = Object.keys(ACTIONS);
+const name = fc.constantFrom(...ACTION_NAMES, 'capture', 'capture', 'capture', 'editPerson', 'addPlace');
 export const actions = fc.array(fc.record({ name, text, number: fc.nat(9) }), {
   minLength: 40,
   maxLength: 80,
 });
 
-/** An action may be refused with a message. Any other failure is a fault. */
+/** The refusals that this step has earned. Any other, and any other failure, is a fault. */
+function fairRefusals(text, things) {
+  return [
+    /already have a place|has already ended|Choose someone else/,
+    !/[^\s\p{C}]/u.test(text) && /^Enter /,
+    text.length > 40 && /can have up to/,
+    things.some(([, thing]) => !thing || thing.id === 'gone') && /no longer in the notebook/,
+  ].filter(Boolean);
+}
+
+/** Gives the refusal that the action met, if any. */
 export async function perform(kit, { name, text, number }) {
   const any = (table) => {
     const rows = kit.rows(`SELECT * FROM ${table}`);
@@ -93,12 +107,13 @@ export async function perform(kit, { name, text, number }) {
     table,
     any(table) ?? missing,
   ]);
-  await ACTIONS[name](kit, {
-    text,
-    number,
-    place: any('place') ?? null,
-    ...Object.fromEntries(things),
-  }).catch((error) => {
-    if (!(error instanceof Refusal)) throw error;
-  });
+  things.push(['place', any('place') ?? null]);
+  try {
+    await ACTIONS[name](kit, { text, number, ...Object.fromEntries(things) });
+    return null;
+  } catch (error) {
+    if (error instanceof Refusal && fairRefusals(text, things).some((fair) => fair.test(error.message)))
+      return error;
+    throw error;
+  }
 }

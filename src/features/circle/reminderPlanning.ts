@@ -21,7 +21,7 @@ export function createReminderPlanner(notebook: Notebook, onAsked: () => void): 
       }
 
       const isAllowed = (await notifications.access()) === 'granted';
-      const hour = await notebook.getReminderHour();
+      const { hour } = await notebook.getReminderSettings();
       const now = new Date();
       // Most writes, a capture among them, change none of this.
       const inputs = JSON.stringify([isAllowed, hour, now.toDateString(), now.getTimezoneOffset(), members]);

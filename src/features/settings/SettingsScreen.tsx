@@ -41,7 +41,7 @@ function HourSheet({ hour, onClose }: { hour: number; onClose(): void }): ReactN
         label="Hour"
         options={HOURS}
         value={hour}
-        onChange={(picked) => submit(() => notebook.setReminderHour(picked).then(onClose))}
+        onChange={(picked) => submit(() => notebook.setReminderSettings({ hour: picked }).then(onClose))}
       />
     </Sheet>
   );
@@ -49,7 +49,7 @@ function HourSheet({ hour, onClose }: { hour: number; onClose(): void }): ReactN
 
 export function SettingsScreen(): ReactNode {
   const attempt = useAttempt();
-  const hour = useLive('getReminderHour').data;
+  const hour = useLive('getReminderSettings').data?.hour;
   const access = useNotificationAccess();
   const obstacle = useSpeechObstacle().status;
   const [isChoosingHour, setIsChoosingHour] = useState(false);

@@ -12,6 +12,7 @@ import { KeyboardProvider } from '@/components/KeyboardSpace';
 import { LayerStack } from '@/components/layers/LayerStack';
 import { Wash } from '@/components/Wash';
 import { NotebookProvider } from '@/state/NotebookProvider';
+import { readingOnlyInSight } from '@/state/onScreen';
 import { ToastProvider } from '@/state/toasts';
 import { useOpenNotebook } from '@/state/useOpenNotebook';
 import { colour } from '@/theme/tokens';
@@ -37,6 +38,7 @@ function Screens(): ReactNode {
     <ThemeProvider value={SEE_THROUGH}>
       {/* Screens share one wash, so they fade: sliding would show one through the other. */}
       <Stack
+        screenLayout={readingOnlyInSight}
         screenOptions={({ navigation, route }) => ({
           headerShown: false,
           animation: 'fade',
@@ -48,6 +50,7 @@ function Screens(): ReactNode {
         <Stack.Screen name="(tabs)" />
         <Stack.Screen
           name="capture"
+          dangerouslySingular
           options={{ presentation: 'containedTransparentModal', animation: 'none' }}
         />
       </Stack>

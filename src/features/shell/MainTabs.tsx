@@ -3,6 +3,7 @@ import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { Dock } from '@/components/Dock';
 import { PaneContext, WHOLE_SCREEN } from '@/components/pane';
+import { readingOnlyInSight } from '@/state/onScreen';
 
 const TABS = [
   { name: 'index', label: 'People', icon: 'people-outline' },
@@ -27,6 +28,7 @@ export function MainTabs(): ReactNode {
     <PaneContext value={UNDER_DOCK}>
       <Tabs
         tabBar={renderDock}
+        screenLayout={readingOnlyInSight}
         screenOptions={({ navigation, route }) => {
           const { routes, index } = navigation.getState();
           // A browser stacks the other tabs behind this one, where they would show through.

@@ -1,9 +1,6 @@
-/**
- * Script N takes a database from version N - 1 to N. A released script is never edited, which is
- * why the limits stand here as plain numbers.
- */
-export const MIGRATIONS: string[] = [
-  `
+import type { Sql } from '../database';
+
+const TABLES = `
   CREATE TABLE person (
     seq INTEGER PRIMARY KEY,
     id TEXT NOT NULL UNIQUE,
@@ -152,5 +149,8 @@ export const MIGRATIONS: string[] = [
     seq INTEGER PRIMARY KEY REFERENCES note (seq) ON DELETE CASCADE,
     folded TEXT NOT NULL
   ) STRICT;
-  `,
-];
+  `;
+
+export function toVersion1(sql: Sql): Promise<void> {
+  return sql.exec(TABLES);
+}
