@@ -10,12 +10,14 @@ interface Props extends Omit<TouchableProps, 'children'> {
   icon?: IconName | undefined;
   endIcon?: IconName;
   isOn?: boolean;
+  /** Not set yet, and one tap away. */
+  isOffer?: boolean;
 }
 
-export function Chip({ label, icon, endIcon, isOn = false, ...rest }: Props): ReactNode {
-  const tone = isOn ? 'onGraphite' : 'text';
+export function Chip({ label, icon, endIcon, isOn = false, isOffer = false, ...rest }: Props): ReactNode {
+  const tone = isOn ? 'onGraphite' : isOffer ? 'textSoft' : 'text';
   const face = (
-    <View style={[styles.chip, isOn && styles.on]}>
+    <View style={[styles.chip, isOn && styles.on, isOffer && styles.offer]}>
       {icon && <Icon name={icon} size={15} tone={tone} />}
       <Text face="chip" tone={tone} numberOfLines={2} style={styles.label}>
         {label}
@@ -87,5 +89,6 @@ const styles = StyleSheet.create({
     backgroundColor: colour.raised,
   },
   on: { backgroundColor: colour.graphite, borderColor: colour.graphite },
+  offer: { backgroundColor: 'transparent', borderStyle: 'dashed', borderColor: colour.textQuiet },
   label: { flexShrink: 1, minWidth: 0 },
 });

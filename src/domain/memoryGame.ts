@@ -14,7 +14,7 @@ export interface Round {
   choices: string[] | null;
 }
 
-type Player = PersonSummary & { linkedAt: Timestamp };
+type Player = PersonSummary & { timedAt: Timestamp | null };
 
 function shuffled<Item>(items: Item[], random: () => number): Item[] {
   return items
@@ -28,13 +28,16 @@ function ordinal(count: number): string {
   return `${count}${(!isTeen && ['th', 'st', 'nd', 'rd'][count % 10]) || 'th'}`;
 }
 
+/** A name that was not caught, saved as "?", is no answer. */
+export const canBeAsked = ({ name }: PersonSummary): boolean => /\p{L}/u.test(name);
+
 export function isRightName(answer: string, name: string): boolean {
   return fold(answer) === fold(name);
 }
 
 /** One round for each person, in random order. `players` are in the order they were met. */
 export function dealRounds(players: Player[], random: () => number): Round[] {
-  const names = [...new Map(players.map(({ name }) => [fold(name), name]))];
+  const names = [...new Map(players.filter(canBeAsked).map(({ name }) => [fold(name), name]))];
 
   function choicesFor(name: string): string[] {
     const picked = new Map([[fold(name), name]]);
@@ -52,8 +55,12 @@ export function dealRounds(players: Player[], random: () => number): Round[] {
     person,
     clue: person.photoUri
       ? null
-      : (person.detail ?? `The ${ordinal(index + 1)} person you met, at ${showTime(person.linkedAt)}`),
+      : (person.detail ??
+        `The ${ordinal(index + 1)} person you ${person.timedAt ? `met, at ${showTime(person.timedAt)}` : 'added'}`),
     choices: names.length < CHOICES ? null : choicesFor(person.name),
   }));
-  return shuffled(rounds, random);
+  return shuffled(
+    rounds.filter(({ person }) => canBeAsked(person)),
+    random,
+  );
 }

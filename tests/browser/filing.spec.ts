@@ -1,4 +1,6 @@
 import { expect, test } from '../support/browserTest';
+import { SMALL_PHONE } from '../support/chromium';
+import { meetOverdueFriend } from '../support/errands';
 
 test('starting a second gathering asks to end the first', async ({ app }) => {
   await app.open();
@@ -22,7 +24,107 @@ test('a gathering left running for three days asks "Still at …?"', async ({ ap
   await page.clock.fastForward(2 * 3_600_000);
   await expect(app.row('Still at Wedding?')).toBeVisible();
   await app.tap('End');
+  await app.tap('End on this day');
   await expect(app.row('Still at')).toBeHidden();
+  await app.tap('Undo');
+  await expect(app.row('Still at Wedding?')).toBeVisible();
+});
+
+test('ten days on, the sheet asks too, and ending it takes the later people out', async ({ app, page }) => {
+  await page.clock.install({ time: new Date('2027-03-10T10:00') });
+  await app.open();
+  await app.startGathering('DevNorth');
+  for (const [name, day] of Object.entries({ Ana: 10, Kai: 12, Barber: 19 })) {
+    await page.clock.setSystemTime(new Date(`2027-03-${day}T12:00`));
+    await app.capture(name);
+  }
+  await app.openCapture();
+  await app.field('Name').fill('Plumber');
+  await expect(app.dialog('Add person')).toContainText('Still at DevNorth?');
+  await app.tap('No, end it');
+  await expect(page.getByLabel('Last day')).toHaveValue('2027-03-12');
+  await expect(page.getByRole('checkbox', { name: /1 person added later.*Barber/ })).toBeChecked();
+  await app.tap('End on this day');
+  await expect(app.button('Remove DevNorth')).toBeHidden();
+  await app.save();
+  await expect(app.row('DevNorth')).toContainText(/10 .*to 12 Mar.*2 people/);
+});
+
+test('starting a gathering takes in the people added earlier that day with one tap', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  for (const name of ['Ana', 'Kai']) await app.capture(name);
+  await app.tab('Gatherings');
+  await app.tap('Start gathering');
+  await app.field('Gathering name').fill('DevNorth');
+  await page.getByRole('checkbox', { name: /^Include the 2 people added today/ }).click();
+  await app.tap('Start');
+  await expect(app.row('DevNorth')).toContainText('2 people');
+});
+
+test('a second person at the same place takes three taps, and a chip changes the day', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.capture('Ana', '', 'School');
+  await page.evaluate('window.taps = 0; addEventListener("pointerdown", () => taps++, true)');
+  await app.openCapture();
+  await app.tap('Add School');
+  await page.keyboard.type('Kai');
+  await app.save();
+  expect(await page.evaluate('taps')).toBe(3);
+
+  await app.openCapture();
+  await app.tap('Day met: Today');
+  await app.choose('Yesterday');
+  for (const name of ['Lee', 'Mei']) {
+    await page.keyboard.type(name);
+    await app.tap('Save and add another');
+  }
+  await expect(app.text('Saved Mei')).toBeVisible();
+  const filed = "SELECT placeId NOT NULL, day < date('now', 'localtime') FROM meeting ORDER BY seq";
+  expect(await app.sql(filed)).toEqual([
+    [1, 0],
+    [1, 0],
+    [0, 1],
+    [0, 1],
+  ]);
+});
+
+test('all that will be linked is in view at 320 wide', async ({ app, page }) => {
+  await page.setViewportSize(SMALL_PHONE);
+  await app.open();
+  await app.startGathering('Anna and Tom’s wedding', 'St Mary’s Church Hall');
+  await app.openCapture();
+  for (const name of ['Anna and Tom’s wedding', 'St Mary’s Church Hall']) {
+    await expect(app.button(`Remove ${name}`)).toBeInViewport({ ratio: 0.99 });
+  }
+});
+
+test('Return in the picker takes an exact match, or else adds what was typed', async ({ app }) => {
+  await app.open();
+  await app.capture('Ana', '', 'Barn');
+  await app.capture('Kai', '', 'Bar');
+  await app.openCapture();
+  await app.tap('Choose place');
+  await app.page.keyboard.type('barn\n');
+  await expect(app.button('Remove Barn')).toBeVisible();
+  expect(await app.sql('SELECT name FROM place ORDER BY name')).toEqual([['Bar'], ['Barn']]);
+});
+
+test('a circle friend who is met again gets a visit, by a chip that is on', async ({ app }) => {
+  await app.open();
+  await meetOverdueFriend(app, 'Ana');
+  await app.openCapture();
+  await app.field('Name').fill('An');
+  await app.row('Met again: Ana').click();
+  await expect(app.button('Remove Counts as a visit')).toBeVisible();
+  await app.save();
+  await app.tab('Circle');
+  await expect(app.row('Ana')).toContainText('recent');
 });
 
 test('the picker finds as search does, and adds a place without losing the form', async ({ app }) => {
@@ -31,13 +133,15 @@ test('the picker finds as search does, and adds a place without losing the form'
   await app.field('Find or add a place').fill('Seán’s café');
   await app.tap('Add Seán’s café');
   await expect(app.field('Name')).toHaveValue('Ravi');
-  await app.tap('Remove Seán’s café');
+  await app.save();
+  await app.openCapture();
+  await app.field('Name').fill('Mei');
   await app.tap('Choose place');
   await app.field('Find or add a place').fill('sean');
   await app.tap('Seán’s café');
   await app.save();
   await app.tab('Places');
-  await expect(app.row('Seán’s café')).toContainText('1 person');
+  await expect(app.row('Seán’s café')).toContainText('2 people');
 });
 
 test('filing can be corrected after the gathering has ended', async ({ app, page }) => {
@@ -51,7 +155,9 @@ test('filing can be corrected after the gathering has ended', async ({ app, page
   await app.field('Name').fill('Ravi');
   await app.save();
   await app.tap('Someone I know');
-  await app.dialog('Choose a person').getByRole('button', { name: 'Mei' }).click();
+  await expect(page.getByRole('checkbox', { name: /Ravi.*Already in/ })).toBeChecked();
+  await page.getByRole('checkbox', { name: 'Mei' }).click();
+  await app.tap('Add 1 person');
   await expect(app.heading('2 people')).toBeVisible();
 
   const { x, y, width } = await app.row('Ravi').boundingBox();
@@ -69,9 +175,10 @@ test('filing can be corrected after the gathering has ended', async ({ app, page
   await expect(app.row('Gym')).toBeVisible();
   for (const name of ['Wedding', 'Gym']) {
     await app.tap(`Remove from ${name}`);
-    await app.tap('Take out');
     await expect(app.row(name)).toBeHidden();
   }
+  await app.tap('Undo');
+  await expect(app.row('Gym')).toBeVisible();
 });
 
 test('places and gatherings are renamed and deleted, and their people stay', async ({ app }) => {
@@ -79,7 +186,7 @@ test('places and gatherings are renamed and deleted, and their people stay', asy
   await app.startGathering('Weding', 'Bran');
   await app.capture('Ravi');
   await app.row('Weding').click();
-  await app.tap('Rename');
+  await app.tap('Edit');
   await app.field('Gathering name').fill('Wedding');
   await app.save();
   await app.tap('Bran');

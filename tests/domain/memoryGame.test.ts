@@ -8,7 +8,7 @@ const guest = (name, fields) => ({
   name,
   photoUri: null,
   detail: null,
-  linkedAt: '2027-01-06T18:05',
+  timedAt: '2027-01-06T18:05',
   ...fields,
 });
 
@@ -43,4 +43,17 @@ test('the clue is the photo, else the detail, else the order and time', () => {
     'Rows',
     'The 3rd person you met, at 18:05',
   ]);
+});
+
+test('a guest who was added later has no time in their clue', () => {
+  expect(dealRounds([guest('A', { timedAt: null })], () => 0)[0].clue).toBe('The 1st person you added');
+});
+
+test('a name with no letters is neither asked nor offered', () => {
+  const rounds = dealRounds(
+    ['?', 'Ana', 'Kai', '王', 'Mei', '…2'].map((name) => guest(name)),
+    seededRandom(1),
+  );
+  expect(rounds).toHaveLength(4);
+  expect(new Set(rounds.flatMap(({ choices }) => choices))).toEqual(new Set(['Ana', 'Kai', '王', 'Mei']));
 });

@@ -1,40 +1,30 @@
 import { useState, type ReactNode } from 'react';
 import { Picker, PICKER_LIMIT } from '@/components/Picker';
-import { Sheet } from '@/components/Sheet';
 import { problemWith, searchText } from '@/domain/limits';
+import type { PersonSummary } from '@/domain/model';
 import { searchWords } from '@/domain/text';
 import { useLive } from '@/state/useLive';
-import { useSubmit } from '@/state/useSubmit';
-import { PersonRow } from './PersonRow';
 
-export function PersonPicker({
-  onPick,
-  onClose,
-}: {
-  onPick(id: string): Promise<unknown>;
-  onClose(): void;
-}): ReactNode {
+interface Props {
+  exceptId?: string;
+  children(people: PersonSummary[]): ReactNode;
+}
+
+/** The inside of a sheet that finds people as you type. */
+export function PersonPicker({ exceptId, children }: Props): ReactNode {
   const [query, setQuery] = useState('');
-  const { submit, problem } = useSubmit();
   const tooLong = problemWith(searchText, query);
-  const people = useLive('findPeople', PICKER_LIMIT, tooLong ? [] : searchWords(query)).data;
+  const found = useLive('findPeople', PICKER_LIMIT, tooLong ? [] : searchWords(query)).data;
+  const people = found?.filter(({ id }) => id !== exceptId);
   return (
-    <Sheet title="Choose a person" onClose={onClose}>
-      <Picker
-        label="Find a person"
-        query={query}
-        onQuery={setQuery}
-        problem={tooLong ?? problem}
-        empty={people?.length === 0 && 'No one found.'}
-      >
-        {people?.map((person) => (
-          <PersonRow
-            key={person.id}
-            person={person}
-            onPress={() => submit(() => onPick(person.id).then(onClose))}
-          />
-        ))}
-      </Picker>
-    </Sheet>
+    <Picker
+      label="Find a person"
+      query={query}
+      onQuery={setQuery}
+      problem={tooLong}
+      empty={people?.length === 0 && 'No one found.'}
+    >
+      {children(people ?? [])}
+    </Picker>
   );
 }

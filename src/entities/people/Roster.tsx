@@ -7,27 +7,25 @@ import { Section } from '@/components/Section';
 import { SwipeRow } from '@/components/SwipeRow';
 import type { PersonSummary } from '@/domain/model';
 import { countPeople } from '@/domain/text';
-import { useAttempt } from '@/state/toasts';
 import type { Live, Paging } from '@/state/useLive';
-import { PersonPicker } from './PersonPicker';
+import type { Venue } from '@/storage/meetings';
+import { MeetAgainSheet } from './MeetAgainSheet';
 import { PersonRow } from './PersonRow';
+import { useTakeOut } from './useTakeOut';
 
 interface Props<Member> {
   people: Live<Member[]>;
   paging: Paging;
   count: number;
-  /** Presets Quick Capture. */
-  preset: { gatheringId: string } | { placeId: string };
+  venue: Venue;
   remarkOn?(member: Member): string | null;
-  onAdd(personId: string): Promise<unknown>;
-  onRemove(member: Member): Promise<unknown>;
   children: ReactNode;
 }
 
 /** The page of a gathering or a place: its own heading, then the people filed under it. */
 export function Roster<Member extends PersonSummary>(props: Props<Member>): ReactNode {
-  const { people, paging, count, preset, remarkOn, onAdd, onRemove, children } = props;
-  const attempt = useAttempt();
+  const { people, paging, count, venue, remarkOn, children } = props;
+  const takeOut = useTakeOut();
   const [isPicking, setIsPicking] = useState(false);
   return (
     <>
@@ -36,7 +34,7 @@ export function Roster<Member extends PersonSummary>(props: Props<Member>): Reac
         items={people.data}
         paging={paging}
         renderRow={(person) => (
-          <SwipeRow label="Take out" onDelete={() => attempt(() => onRemove(person))}>
+          <SwipeRow label="Take out" onDelete={() => takeOut(person, venue)}>
             <PersonRow
               person={person}
               remark={remarkOn?.(person)}
@@ -54,13 +52,13 @@ export function Roster<Member extends PersonSummary>(props: Props<Member>): Reac
             label="New person"
             icon="add"
             kind="main"
-            onPress={() => router.push({ pathname: '/capture', params: preset })}
+            onPress={() => router.push({ pathname: '/capture', params: { [`${venue.kind}Id`]: venue.id } })}
           />
           <Button label="Someone I know" onPress={() => setIsPicking(true)} />
         </ButtonRow>
         <Section label={countPeople(count)} />
       </ListPage>
-      {isPicking && <PersonPicker onPick={onAdd} onClose={() => setIsPicking(false)} />}
+      {isPicking && <MeetAgainSheet venue={venue} onClose={() => setIsPicking(false)} />}
     </>
   );
 }

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { Chip } from '@/components/Chip';
-import type { Named } from '@/domain/model';
+import type { PlaceChoice } from '@/domain/model';
 import { PlacePicker } from './PlacePicker';
 
 interface Props {
   label?: string;
   onOpen?(): void;
-  onPick(place: Named): unknown;
+  onPick(place: PlaceChoice): unknown;
 }
 
 /** The chip that opens the place picker. */
@@ -15,6 +15,7 @@ export function ChoosePlace({ label = 'Choose place', onOpen, onPick }: Props): 
   return (
     <>
       <Chip
+        isOffer
         icon="add"
         label={label}
         aria-label="Choose place"

@@ -3,15 +3,15 @@ import { Picker, PICKER_LIMIT } from '@/components/Picker';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 import { placeName, problemWith } from '@/domain/limits';
-import type { Named } from '@/domain/model';
-import { hasVisibleText, searchWords, tidyLine, uniqueKey } from '@/domain/text';
+import type { PlaceChoice } from '@/domain/model';
+import { fold, hasVisibleText, searchWords, tidyLine, uniqueKey } from '@/domain/text';
 import { useNotebook } from '@/state/NotebookProvider';
 import { useLive } from '@/state/useLive';
 import { useSubmit } from '@/state/useSubmit';
 import { KINDS } from './kinds';
 
 interface Props {
-  onPick(place: Named): unknown;
+  onPick(place: PlaceChoice): unknown;
   onClose(): void;
 }
 
@@ -28,19 +28,20 @@ export function PlacePicker({ onPick, onClose }: Props): ReactNode {
   const exact = named && uniqueKey(named.name) === uniqueKey(name) ? [named] : [];
   const places = tooLong ? [] : [...exact, ...(found ?? []).filter(({ id }) => id !== exact[0]?.id)];
 
-  const pick = (find: () => Named | Promise<Named>): Promise<void> =>
+  const pick = (find: () => PlaceChoice | Promise<PlaceChoice>): Promise<void> =>
     submit(async () => {
       const place = await find();
       await onPick({ id: place.id, name: place.name });
       onClose();
     });
-  const pickTyped = (): Promise<void> => pick(() => notebook.findOrAddPlace(name));
-  // Return takes the best match, read afresh because the rows can be a keystroke behind.
-  const pickBest = (): Promise<void> =>
-    pick(async () => {
-      const [best] = await notebook.listPlaces(1, searchWords(name));
-      return (await notebook.getPlaceNamed(name)) ?? best ?? notebook.findOrAddPlace(name);
-    });
+  const typed = { id: null, name };
+  // Return takes the place of that very name, read afresh because the rows can be a keystroke behind.
+  async function findExact(): Promise<PlaceChoice> {
+    const alike = await notebook.listPlaces(PICKER_LIMIT, searchWords(name));
+    return (
+      (await notebook.getPlaceNamed(name)) ?? alike.find((place) => fold(place.name) === fold(name)) ?? typed
+    );
+  }
 
   return (
     <Sheet title="Choose place" onClose={onClose}>
@@ -48,7 +49,7 @@ export function PlacePicker({ onPick, onClose }: Props): ReactNode {
         label="Find or add a place"
         query={query}
         onQuery={setQuery}
-        onSubmit={() => name && !tooLong && pickBest()}
+        onSubmit={() => name && !tooLong && pick(findExact)}
         problem={tooLong ?? problem}
         empty={!name && found?.length === 0 && 'Type a name to add your first place.'}
       >
@@ -61,7 +62,7 @@ export function PlacePicker({ onPick, onClose }: Props): ReactNode {
           />
         ))}
         {!!name && !tooLong && exact.length === 0 && (
-          <Row icon="add" title={`Add ${name}`} onPress={pickTyped} />
+          <Row icon="add" title={`Add ${name}`} onPress={() => pick(() => typed)} />
         )}
       </Picker>
     </Sheet>

@@ -7,25 +7,24 @@ import { InnerHeader } from '@/components/Header';
 import { Found } from '@/components/Page';
 import { usePane } from '@/components/pane';
 import { Text } from '@/components/Text';
-import { TextSheet } from '@/components/TextSheet';
 import { useDeletion } from '@/components/useDeletion';
 import { isLingering, showGatheringDates } from '@/domain/gatherings';
-import { gatheringName } from '@/domain/limits';
-import { practise, useEndGathering } from '@/entities/gatherings/useEndGathering';
+import { practise, useEnding } from '@/entities/gatherings/useEnding';
 import { Roster } from '@/entities/people/Roster';
 import { useNotebook } from '@/state/NotebookProvider';
 import { useFromClock } from '@/state/useClock';
 import { useLive, usePaging } from '@/state/useLive';
 import type { CountedGathering } from '@/storage/gatherings';
+import { EditGatheringSheet } from './EditGatheringSheet';
 
 function Summary({ gathering }: { gathering: CountedGathering }): ReactNode {
   const { id, name, placeId, placeName, endedAt } = gathering;
   const notebook = useNotebook();
   const confirmDeletion = useDeletion();
-  const end = useEndGathering();
+  const { end, sheet } = useEnding();
   const { leave } = usePane();
   const lingers = useFromClock((now) => isLingering(gathering, now));
-  const [isRenaming, setIsRenaming] = useState(false);
+  const [isEditing, setIsEditing] = useState(false);
   const remove = (): Promise<void> =>
     confirmDeletion(`Delete ${name}?`, 'The people you met there stay in your notebook.', () =>
       notebook.deleteGathering(id).then(leave),
@@ -41,29 +40,20 @@ function Summary({ gathering }: { gathering: CountedGathering }): ReactNode {
             onPress={() => router.push(`/place?id=${placeId}`)}
           />
         )}
-        <Chip icon="create-outline" label="Rename" onPress={() => setIsRenaming(true)} />
+        <Chip icon="create-outline" label="Edit" onPress={() => setIsEditing(true)} />
         <Chip icon="trash-outline" label="Delete" aria-label="Delete gathering" onPress={remove} />
       </Chips>
       <ButtonRow>
         <Button label="Practise names" onPress={() => practise(id)} />
         {endedAt === null && <Button label="End gathering" onPress={() => end(gathering)} />}
       </ButtonRow>
-      {isRenaming && (
-        <TextSheet
-          title="Rename gathering"
-          label="Gathering name"
-          rule={gatheringName}
-          initial={name}
-          onSave={(typed) => notebook.renameGathering(id, typed)}
-          onClose={() => setIsRenaming(false)}
-        />
-      )}
+      {isEditing && <EditGatheringSheet gathering={gathering} onClose={() => setIsEditing(false)} />}
+      {sheet}
     </Card>
   );
 }
 
 export function GatheringPage({ id }: { id: string }): ReactNode {
-  const notebook = useNotebook();
   const paging = usePaging();
   const live = useLive('getGathering', id);
   const guests = useLive('listGuests', id, paging.limit);
@@ -74,9 +64,7 @@ export function GatheringPage({ id }: { id: string }): ReactNode {
           people={guests}
           paging={paging}
           count={gathering.peopleCount}
-          preset={{ gatheringId: id }}
-          onAdd={(personId) => notebook.addToGathering(personId, id)}
-          onRemove={(person) => notebook.removeFromGathering(person.id, id)}
+          venue={{ kind: 'gathering', id, name: gathering.name }}
         >
           <InnerHeader
             label={gathering.endedAt === null ? 'Happening now' : 'Gathering'}

@@ -9,7 +9,14 @@ import { Notice } from '@/components/Notice';
 import { Found, Page, ReadFailure } from '@/components/Page';
 import { goBack } from '@/components/pane';
 import { Text } from '@/components/Text';
-import { dealRounds, isRightName, MIN_PLAYERS, TOO_FEW_PLAYERS, type Round } from '@/domain/memoryGame';
+import {
+  canBeAsked,
+  dealRounds,
+  isRightName,
+  MIN_PLAYERS,
+  TOO_FEW_PLAYERS,
+  type Round,
+} from '@/domain/memoryGame';
 import { countPeople } from '@/domain/text';
 import { PersonAvatar } from '@/entities/people/PersonRow';
 import { feel } from '@/services/haptics';
@@ -76,7 +83,7 @@ function Game({ guests }: { guests: Guest[] }): ReactNode {
   const round = rounds[position];
   if (round) return <Question key={position} round={round} onNext={() => setPosition(position + 1)} />;
   return (
-    <Notice icon="sparkles-outline" title={`You met ${countPeople(rounds.length)}`}>
+    <Notice icon="sparkles-outline" title={`You met ${countPeople(guests.length)}`}>
       <Button label="Done" kind="main" onPress={goBack} />
     </Notice>
   );
@@ -94,7 +101,7 @@ export function MemoryGame({ id }: { id: string }): ReactNode {
           <InnerHeader label="Practise names" title={gathering.name} />
           {guests.isError && <ReadFailure live={guests} />}
           {guests.data &&
-            (guests.data.length < MIN_PLAYERS ? (
+            (guests.data.filter(canBeAsked).length < MIN_PLAYERS ? (
               <Notice icon="people-outline" title={TOO_FEW_PLAYERS} />
             ) : (
               <Game guests={guests.data} />

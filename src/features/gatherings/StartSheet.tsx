@@ -1,74 +1,64 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { z } from 'zod';
-import { Chips, RemovableChip } from '@/components/Chip';
 import { useAsk } from '@/components/Dialog';
-import { FormField } from '@/components/Field';
 import { FormSheet } from '@/components/FormSheet';
-import { gatheringName } from '@/domain/limits';
+import { TickRow } from '@/components/TickRow';
 import { MIN_PLAYERS } from '@/domain/memoryGame';
-import type { Named } from '@/domain/model';
-import { practise } from '@/entities/gatherings/useEndGathering';
-import { ChoosePlace } from '@/entities/places/ChoosePlace';
+import { countPeople, listNames } from '@/domain/text';
+import { practise, useEnding } from '@/entities/gatherings/useEnding';
 import { useNotebook } from '@/state/NotebookProvider';
 import { useShowToast } from '@/state/toasts';
 import { useLive } from '@/state/useLive';
 import { useSubmit } from '@/state/useSubmit';
-import type { CountedGathering } from '@/storage/gatherings';
-
-const resolver = zodResolver(z.object({ name: gatheringName }));
+import { GatheringFields, useGatheringForm, type GatheringForm } from './GatheringFields';
 
 export function StartSheet({ onClose }: { onClose(): void }): ReactNode {
   const notebook = useNotebook();
   const showToast = useShowToast();
   const ask = useAsk();
-  const active = useLive('getActiveGathering').data;
-  const { control, handleSubmit, getValues, formState } = useForm({ defaultValues: { name: '' }, resolver });
+  const ender = useEnding();
+  const early = useLive('listEarlyArrivals').data ?? [];
+  const [includesEarly, setIncludesEarly] = useState(false);
+  const { control, handleSubmit, formState } = useGatheringForm({ name: '', place: null });
   const { submit, problem } = useSubmit();
-  const [place, setPlace] = useState<Named | null>(null);
 
-  const start = (ending: CountedGathering | null): Promise<void> =>
-    submit(async () => {
-      await notebook.startGathering({
-        ...getValues(),
-        placeId: place?.id ?? null,
-        endingId: ending?.id ?? null,
-      });
-      onClose();
-      if (!ending || ending.peopleCount < MIN_PLAYERS) return;
-      const action = { label: 'Practise names', onPress: () => practise(ending.id) };
-      showToast({ message: `${ending.name} has ended`, action });
-    });
-  const startOrAsk = handleSubmit(async () => {
-    if (!active) return start(null);
+  async function start(form: GatheringForm): Promise<void> {
+    const active = await notebook.getActiveGathering();
     const body = 'Only one gathering can be active at a time.';
-    if (await ask({ title: `End ${active.name} first?`, body, yes: 'End it and start' })) await start(active);
-  });
+    if (active && !(await ask({ title: `End ${active.name} first?`, body, yes: 'End it and start' }))) return;
+    const ending = active && (await ender.plan(active));
+    if (active && !ending) return;
+
+    await notebook.startGathering({
+      ...form,
+      ending,
+      guestIds: includesEarly ? early.map(({ id }) => id) : [],
+    });
+    onClose();
+    if (!active || active.peopleCount < MIN_PLAYERS) return;
+    const action = { label: 'Practise names', onPress: () => practise(active.id) };
+    showToast({ message: `${active.name} has ended`, action });
+  }
+  const onSubmit = handleSubmit((form) => submit(() => start(form)));
 
   return (
     <FormSheet
       title="New gathering"
       submitLabel="Start"
-      onSubmit={startOrAsk}
+      onSubmit={onSubmit}
       onClose={onClose}
       isDirty={formState.isDirty}
       problem={problem}
     >
-      <FormField
-        control={control}
-        name="name"
-        label="Gathering name"
-        placeholder="A wedding, a class, a trip"
-        autoFocus
-        onSubmitEditing={() => startOrAsk()}
-      />
-      <Chips>
-        {place && (
-          <RemovableChip icon="location-outline" label={place.name} onRemove={() => setPlace(null)} />
-        )}
-        <ChoosePlace onPick={setPlace} />
-      </Chips>
+      {early.length > 0 && (
+        <TickRow
+          title={`Include the ${countPeople(early.length)} added today`}
+          subtitle={listNames(early.map(({ name }) => name))}
+          isTicked={includesEarly}
+          onChange={setIncludesEarly}
+        />
+      )}
+      <GatheringFields control={control} autoFocus onSubmit={onSubmit} />
+      {ender.sheet}
     </FormSheet>
   );
 }

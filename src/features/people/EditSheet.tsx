@@ -6,6 +6,7 @@ import { AS_TYPED, FormField } from '@/components/Field';
 import { FormSheet } from '@/components/FormSheet';
 import { Section } from '@/components/Section';
 import { personForm, toPersonForm } from '@/domain/personForm';
+import { uniqueKey } from '@/domain/text';
 import { ChoosePlace } from '@/entities/places/ChoosePlace';
 import { useNotebook } from '@/state/NotebookProvider';
 import { replacePhoto } from '@/state/photoKeeping';
@@ -35,7 +36,8 @@ export function EditSheet({ person, onClose }: { person: Profile; onClose(): voi
       onClose();
     }),
   );
-  const without = (id: string): typeof places.value => places.value.filter((place) => place.id !== id);
+  const without = (name: string): typeof places.value =>
+    places.value.filter((place) => uniqueKey(place.name) !== uniqueKey(name));
   const hasErrors = Object.keys(formState.errors).length > 0;
 
   return (
@@ -53,15 +55,15 @@ export function EditSheet({ person, onClose }: { person: Profile; onClose(): voi
       <TagFields control={control} />
       <Section label="Places">
         <Chips>
-          {places.value.map(({ id, name }) => (
+          {places.value.map(({ name }) => (
             <RemovableChip
-              key={id}
+              key={name}
               icon="location-outline"
               label={name}
-              onRemove={() => places.onChange(without(id))}
+              onRemove={() => places.onChange(without(name))}
             />
           ))}
-          <ChoosePlace onPick={(place) => places.onChange([...without(place.id), place])} />
+          <ChoosePlace onPick={(place) => places.onChange([...without(place.name), place])} />
         </Chips>
       </Section>
       <RhythmFields control={control} />

@@ -1,28 +1,22 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { RoundButton } from '@/components/Button';
-import { useAsk } from '@/components/Dialog';
 import { Row, RowGroup } from '@/components/Row';
 import { Section } from '@/components/Section';
 import type { Named } from '@/domain/model';
+import { useTakeOut } from '@/entities/people/useTakeOut';
 import { PlacePicker } from '@/entities/places/PlacePicker';
 import { useNotebook } from '@/state/NotebookProvider';
-import { useAttempt } from '@/state/toasts';
 import type { Profile } from '@/storage/people';
 
 /** The places and gatherings that a person is filed under, and the means to correct them. */
 export function FilingSections({ person }: { person: Profile }): ReactNode {
   const notebook = useNotebook();
-  const attempt = useAttempt();
-  const ask = useAsk();
+  const takeOut = useTakeOut();
   const [isPicking, setIsPicking] = useState(false);
 
   function renderLink(kind: 'place' | 'gathering', { id, name }: Named): ReactNode {
-    const unlink = kind === 'place' ? notebook.removeFromPlace : notebook.removeFromGathering;
-    const remove = async (): Promise<void> => {
-      const question = { title: `Take ${person.name} out of ${name}?`, yes: 'Take out' };
-      if (await ask(question)) await attempt(() => unlink(person.id, id));
-    };
+    const remove = (): Promise<void> => takeOut(person, { kind, id, name });
     return (
       <Row
         key={id}
@@ -46,7 +40,7 @@ export function FilingSections({ person }: { person: Profile }): ReactNode {
       )}
       {isPicking && (
         <PlacePicker
-          onPick={({ id }) => notebook.addToPlace(person.id, id)}
+          onPick={(place) => notebook.meetAt([person.id], { kind: 'place', ...place })}
           onClose={() => setIsPicking(false)}
         />
       )}

@@ -12,6 +12,7 @@ import { ConnectHistory } from './ConnectHistory';
 import { EditSheet } from './EditSheet';
 import { FilingSections } from './FilingSections';
 import { JottingSection } from './JottingSection';
+import { MergeSheet } from './MergeSheet';
 import { NoteSection } from './NoteSection';
 import { PersonCard } from './PersonCard';
 import { TagSection } from './TagSection';
@@ -21,6 +22,7 @@ function Person({ person }: { person: Profile }): ReactNode {
   const confirmDeletion = useDeletion();
   const { leave } = usePane();
   const [isEditing, setIsEditing] = useState(false);
+  const [isMerging, setIsMerging] = useState(false);
   const remove = (): Promise<void> =>
     confirmDeletion(
       `Delete ${person.name}?`,
@@ -41,8 +43,10 @@ function Person({ person }: { person: Profile }): ReactNode {
       <JottingSection kind="giftIdea" personId={person.id} jottings={person.gifts} />
       <FilingSections person={person} />
       <ConnectHistory person={person} />
+      <Button label="Same person as…" icon="git-merge-outline" onPress={() => setIsMerging(true)} />
       <Button label="Delete person" icon="trash-outline" kind="danger" onPress={remove} />
       {isEditing && <EditSheet person={person} onClose={() => setIsEditing(false)} />}
+      {isMerging && <MergeSheet person={person} onClose={() => setIsMerging(false)} />}
     </Page>
   );
 }

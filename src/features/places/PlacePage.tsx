@@ -25,10 +25,8 @@ export function PlacePage({ id }: { id: string }): ReactNode {
           people={regulars}
           paging={paging}
           count={place.peopleCount}
-          preset={{ placeId: id }}
+          venue={{ kind: 'place', id, name: place.name }}
           remarkOn={({ metCount }) => (metCount > 1 ? `Met here on ${metCount} days` : null)}
-          onAdd={(personId) => notebook.addToPlace(personId, id)}
-          onRemove={(person) => notebook.removeFromPlace(person.id, id)}
         >
           <InnerHeader
             label={place.kind === 'other' ? 'Place' : KINDS[place.kind].label}
