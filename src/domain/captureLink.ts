@@ -1,6 +1,4 @@
 import { LIMITS } from './limits';
-import type { Words } from './model';
-import { splitSpoken } from './spoken';
 import { countCodePoints, tidyLine } from './text';
 
 type Parameter = string | string[] | undefined;
@@ -11,17 +9,15 @@ export interface CaptureLink {
   text?: Parameter;
 }
 
-export type LinkContent = { kind: 'empty' } | { kind: 'tooLong' } | { kind: 'words'; words: Words };
+export type LinkWords = Record<keyof CaptureLink, string>;
 
-/** The words that a `/capture` link carries. Repeated and mixed parameters are all kept. */
-export function readCaptureLink(link: CaptureLink): LinkContent {
+/** The words that a `/capture` link carries, or null for none. Repeated parameters are all kept. */
+export function readCaptureLink(link: CaptureLink): LinkWords | 'tooLong' | null {
   const join = (value: Parameter): string => [value ?? []].flat().join(' ');
   const [name, detail, text] = [join(link.name), join(link.detail), join(link.text)];
-  if (countCodePoints(name + detail + text) > LIMITS.link) return { kind: 'tooLong' };
-
-  const first = tidyLine(name) ? { name: tidyLine(name), detail: text } : splitSpoken(text);
-  const words = { name: first.name, detail: tidyLine(`${first.detail} ${detail}`) };
-  return words.name || words.detail ? { kind: 'words', words } : { kind: 'empty' };
+  if (countCodePoints(name + detail + text) > LIMITS.link) return 'tooLong';
+  if (tidyLine(name + detail + text) === '') return null;
+  return { name: tidyLine(name), detail: tidyLine(detail), text: tidyLine(text) };
 }
 
 /**

@@ -1,8 +1,5 @@
-import type { Words } from './model';
-import { dropClosingStop, splitSpoken } from './spoken';
+import { couldBeFirstResult, isRereading, joinSpeech } from './spokenText';
 import { tidyLine } from './text';
-
-export type Field = keyof Words;
 
 /** Why there is no mic. */
 export type SpeechObstacle = 'browser' | 'device' | 'language' | 'permission' | 'switchedOff';
@@ -15,116 +12,119 @@ export type RecogniserEvent =
   | { type: 'end' };
 
 export type DictationEvent =
-  | RecogniserEvent
-  | { type: 'micPressed' | 'focusMoved'; field: Field; words: Words }
-  /** The fields are no longer dictation's to write: the user typed, saved or closed. */
-  | { type: 'released' }
-  | { type: 'backgrounded' }
-  | { type: 'putBack' }
-  | { type: 'timedOut' };
+  /** `at` is in milliseconds. */
+  | (RecogniserEvent & { at: number })
+  /** `released`: the text is no longer dictation's to write, because the user typed, saved or left. */
+  | { type: 'micPressed' | 'stopAsked' | 'released' | 'timedOut' };
 
-/** One stretch of speech, bound for one field. */
+/** One stretch of speech. */
 interface Take {
-  field: Field;
-  typedBefore: string;
-  oneBreath: boolean;
   settled: string;
+  /** Interim words from before a pause, which no final result has closed. */
+  carried: string;
   interim: string;
+  lastHeardAt: number;
 }
 
 export interface DictationState {
   /** `stopping` still takes a last result; `closing` only waits for the recogniser's end. */
   phase: 'idle' | 'starting' | 'listening' | 'stopping' | 'closing';
   take: Take | null;
-  /** Starts once the recogniser has ended the take before it. */
-  queued: Take | null;
+  /** Another take starts once the recogniser has ended this one. */
+  isQueued: boolean;
   hint: 'nothingHeard' | 'tryAgain' | null;
   obstacle: SpeechObstacle | null;
-  /** The sentence as heard, while the fields show it split. */
-  unsplit: string | null;
-  spellings: string[];
 }
 
 export interface DictationStep {
   state: DictationState;
-  fill?: Partial<Words>;
+  /** All of the take so far: the best reading, then the others. */
+  heard?: string[];
   command?: 'start' | 'stop' | 'abort';
 }
 
 export const SILENT: DictationState = {
   phase: 'idle',
   take: null,
-  queued: null,
+  isQueued: false,
   hint: null,
   obstacle: null,
-  unsplit: null,
-  spellings: [],
 };
 
-const MAX_SPELLINGS = 3;
+const NEW_TAKE: Take = { settled: '', carried: '', interim: '', lastHeardAt: 0 };
+const PAUSE_MS = 900;
 const OBSTACLES: Record<string, SpeechObstacle> = {
   'not-allowed': 'permission',
   'service-not-allowed': 'switchedOff',
   'language-not-supported': 'language',
 };
 
-export function isListening({ phase, queued }: DictationState): boolean {
-  return phase === 'starting' || phase === 'listening' || queued !== null;
+export function isListening({ phase, isQueued }: DictationState): boolean {
+  return phase === 'starting' || phase === 'listening' || isQueued;
 }
 
-function newTake(field: Field, words: Words): Take {
-  const oneBreath = field === 'name' && tidyLine(words.name + words.detail) === '';
-  return { field, typedBefore: words[field], oneBreath, settled: '', interim: '' };
+const heardIn = ({ settled, carried, interim }: Take): string =>
+  tidyLine([settled, carried, interim].reduce(joinSpeech));
+
+export const hasHeard = ({ take }: DictationState): boolean => take !== null && heardIn(take) !== '';
+
+/** Before iOS 18, the first result after a pause can leave out all that came before it. */
+function carryOver(take: Take, result: string, isFinal: boolean, at: number): Take {
+  const { carried, interim, lastHeardAt } = take;
+  const repeatsCarried = carried !== '' && result.length > carried.length && isRereading(result, carried);
+  if (repeatsCarried) return { ...take, carried: '' };
+  const startsAfresh =
+    !isFinal &&
+    at - lastHeardAt >= PAUSE_MS &&
+    !isRereading(result, interim) &&
+    couldBeFirstResult(result, interim);
+  return startsAfresh ? { ...take, carried: joinSpeech(carried, interim) } : take;
 }
 
-const heardIn = (take: Take): string => tidyLine(`${take.settled} ${take.interim}`);
-
-function fieldsFor(take: Take): Partial<Words> {
-  if (take.oneBreath) return splitSpoken(heardIn(take));
-  const text = tidyLine(`${take.typedBefore} ${heardIn(take)}`);
-  return { [take.field]: take.field === 'name' ? dropClosingStop(text) : text };
-}
-
-function hear(state: DictationState, before: Take, isFinal: boolean, transcripts: string[]): DictationStep {
+function hear(
+  state: DictationState,
+  before: Take,
+  event: DictationEvent & { type: 'result' },
+): DictationStep {
   // A result with no words (iOS 18 ends with one) leaves the last interim text standing.
-  const [best = before.interim, ...others] = transcripts.filter((text) => text.trim() !== '');
-  const current = { ...before, interim: best };
-  const take = isFinal ? { ...current, settled: heardIn(current), interim: '' } : current;
+  const [best = before.interim, ...others] = event.transcripts.map(tidyLine).filter(Boolean);
+  const base = carryOver(before, best, event.isFinal, event.at);
+  const lastHeardAt = best === before.interim ? before.lastHeardAt : event.at;
+  const current = { ...base, interim: best, lastHeardAt };
+  const take = event.isFinal ? { ...NEW_TAKE, settled: heardIn(current) } : current;
   if (heardIn(take) === '') return { state };
-
-  const fill = fieldsFor(take);
-  const otherNames = others.flatMap((interim) => fieldsFor({ ...before, interim }).name ?? []);
-  const nameHolds = fill.name === fieldsFor(before).name;
-  const spellings = [...new Set([...otherNames, ...(nameHolds ? state.spellings : [])])]
-    .filter((name) => name !== fill.name)
-    .slice(0, MAX_SPELLINGS);
-  const wasSplit = take.oneBreath && fill.name !== dropClosingStop(heardIn(take));
-  return { state: { ...state, take, spellings, hint: null, unsplit: wasSplit ? heardIn(take) : null }, fill };
+  const heard = [best, ...others].map((interim) => heardIn({ ...base, interim }));
+  return { state: { ...state, take, hint: null }, heard };
 }
 
-/** Lets go of the fields at once, so that nothing heard later can reach them. */
-function letGo(state: DictationState, queued: Take | null = null): DictationStep {
+/** Lets go at once, so that nothing heard later is passed on. */
+function letGo(state: DictationState, isQueued = false): DictationStep {
   const isOver = state.phase === 'idle' || state.phase === 'closing';
-  if (isOver) return { state: { ...state, take: null, queued } };
-  return { state: { ...state, phase: 'closing', take: null, queued }, command: 'abort' };
+  if (isOver) return { state: { ...state, take: null, isQueued } };
+  return { state: { ...state, phase: 'closing', take: null, isQueued }, command: 'abort' };
 }
 
-function begin(state: DictationState, take: Take): DictationStep {
-  const ready = { ...state, hint: null, unsplit: null };
-  if (state.phase !== 'idle') return letGo(ready, take);
-  return { state: { ...ready, phase: 'starting', take, queued: null }, command: 'start' };
+function begin(state: DictationState): DictationStep {
+  const ready = { ...state, hint: null };
+  if (state.phase !== 'idle') return letGo(ready, true);
+  return { state: { ...ready, phase: 'starting', take: NEW_TAKE, isQueued: false }, command: 'start' };
+}
+
+function stop(state: DictationState): DictationStep {
+  if (state.phase === 'listening') return { state: { ...state, phase: 'stopping' }, command: 'stop' };
+  return isListening(state) ? letGo(state) : { state };
 }
 
 function finish(state: DictationState): DictationStep {
-  const idle: DictationState = { ...state, phase: 'idle', take: null, queued: null };
-  if (state.queued) return begin(idle, state.queued);
-  const heardNothing = state.take !== null && heardIn(state.take) === '';
+  const idle: DictationState = { ...state, phase: 'idle', take: null, isQueued: false };
+  if (state.isQueued) return begin(idle);
+  const heardNothing = state.take !== null && !hasHeard(state);
   return { state: { ...idle, hint: state.hint ?? (heardNothing ? 'nothingHeard' : null) } };
 }
 
 function fail(state: DictationState, code: string): DictationStep {
   const obstacle = OBSTACLES[code];
-  if (obstacle) return { state: { ...state, phase: 'closing', take: null, queued: null, obstacle } };
+  if (obstacle) return { state: { ...state, phase: 'closing', take: null, isQueued: false, obstacle } };
   if (code === 'aborted' || state.phase === 'idle' || state.phase === 'closing') return { state };
 
   // Android answers stop() with "client".
@@ -133,36 +133,26 @@ function fail(state: DictationState, code: string): DictationStep {
   return { state: { ...state, phase: 'closing', hint: isQuiet ? state.hint : 'tryAgain' } };
 }
 
-/** The whole of dictation: what each event does to the state, the fields and the recogniser. */
+/** The whole of dictation: what each event does to the state, the text and the recogniser. */
 export function stepDictation(state: DictationState, event: DictationEvent): DictationStep {
   const { phase, take } = state;
   switch (event.type) {
     case 'micPressed':
-      if (phase === 'listening') return { state: { ...state, phase: 'stopping' }, command: 'stop' };
-      return isListening(state) ? letGo(state) : begin(state, newTake(event.field, event.words));
-    case 'focusMoved':
-      // Interim results repeat the whole phrase, so another field needs a fresh take.
-      if (!isListening(state) || event.field === (state.queued ?? take)?.field) return { state };
-      return begin(state, newTake(event.field, event.words));
-    case 'released': {
+      return isListening(state) ? stop(state) : begin(state);
+    case 'stopAsked':
+      return stop(state);
+    case 'released':
       // Sent at every keystroke, when there is mostly nothing to let go of and nothing to redraw.
-      const isAtRest = phase === 'idle' && !state.hint && !state.unsplit && state.spellings.length === 0;
-      return isAtRest ? { state } : letGo({ ...state, hint: null, unsplit: null, spellings: [] });
-    }
-    case 'backgrounded':
-      return letGo(state);
-    case 'putBack':
-      if (state.unsplit === null) return { state };
-      return { ...stepDictation(state, { type: 'released' }), fill: { name: state.unsplit, detail: '' } };
+      return phase === 'idle' && !state.hint ? { state } : letGo({ ...state, hint: null });
     case 'start':
       if (phase === 'starting') return { state: { ...state, phase: 'listening' } };
       // An abort can overtake a slow start, which would leave the microphone on.
       return phase === 'idle' ? { state: { ...state, phase: 'closing' }, command: 'abort' } : { state };
     case 'result':
       if (!take || (phase !== 'listening' && phase !== 'stopping')) return { state };
-      return hear(state, take, event.isFinal, event.transcripts);
+      return hear(state, take, event);
     case 'nomatch':
-      if (!take || heardIn(take) !== '') return { state };
+      if (!take || hasHeard(state)) return { state };
       return { state: { ...state, hint: 'nothingHeard' } };
     case 'error':
       return fail(state, event.code);
@@ -174,4 +164,12 @@ export function stepDictation(state: DictationState, event: DictationEvent): Dic
       if (phase === 'idle' || phase === 'listening') return { state };
       return { command: 'abort', ...finish(state) };
   }
+}
+
+/** The line that tells the user what dictation is doing, if anything. */
+export function dictationNews(state: DictationState): string | null {
+  if (state.obstacle) return 'Dictation is off. Settings says why.';
+  if (state.hint === 'nothingHeard') return 'Didn’t catch that. Try again, or type.';
+  if (state.hint === 'tryAgain') return 'Dictation stopped. Tap the mic to go on.';
+  return isListening(state) ? 'Listening…' : null;
 }

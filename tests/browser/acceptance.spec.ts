@@ -18,7 +18,11 @@ for (const { title, needsStandIns, run } of CHECKS.filter((check) => !check.titl
   test.describe('12. Airplane mode', () => {
     test.use(needsStandIns ? STAND_INS : {});
     test(title, async ({ app, context }) => {
-      await app.open();
+      // A phone has all of its code from the start. A browser loads the sentence reader when it first needs it.
+      await app.open('/capture?text=Ravi+keeps+bees');
+      await expect(app.field('Name')).toHaveValue('Ravi');
+      await app.tap('Discard');
+      await app.tap('Close');
       await context.setOffline(true);
       const attempted = [];
       context.on('request', (request) => request.url().startsWith('http') && attempted.push(request.url()));

@@ -253,3 +253,18 @@ test('the release build has no mic', async ({ app }) => {
   await expect(app.button('Dictate')).toHaveCount(0);
   expect(await app.page.evaluate('typeof standIns')).toBe('undefined');
 });
+
+test('a typed sentence stays as typed until its offer to split is taken, and its words mend the name', async ({
+  app,
+  page,
+}) => {
+  await app.open('/capture');
+  await page.keyboard.type('Ravi knows Mei');
+  await expect(app.row('Split into Ravi')).toBeVisible();
+  await expect(app.field('Name')).toHaveValue('Ravi knows Mei');
+  await app.row('Split into Ravi').click();
+  await expect(app.field('One detail')).toHaveValue('Knows Mei');
+  await app.tap('Mei');
+  await expect(app.field('Name')).toHaveValue('Mei');
+  await expect(app.field('One detail')).toHaveValue('Ravi knows');
+});

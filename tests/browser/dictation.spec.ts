@@ -42,7 +42,7 @@ test('three taps and no typing save a person while it still listens', async ({ a
   await app.save();
 
   expect(await page.evaluate('taps')).toBe(3);
-  expect(await calls(page)).toContain('abort');
+  expect(await calls(page)).toContain('stop');
   expect(await page.evaluate(() => standIns.speech.hints)).toEqual(['Barn']);
   expect(
     await app.sql(
@@ -94,7 +94,7 @@ for (const [when, act] of [
     await hear(page, interim('Ravi'));
     await act(app);
     await expect.poll(() => calls(page)).toEqual(['ask', 'start', 'abort']);
-    await expect.poll(() => app.sql('SELECT name FROM draft')).toEqual([['Ravi']]);
+    await expect.poll(() => app.sql("SELECT content ->> 'name' FROM draft")).toEqual([['Ravi']]);
   });
 }
 
@@ -109,3 +109,62 @@ for (const code of REFUSALS) {
     await expect(app.row('Ravi')).toBeVisible();
   });
 }
+
+test('Save waits for the last words, but not for long', async ({ app, page }) => {
+  await app.open('/capture');
+  await answer(page, 'stop', []);
+  await startListening(app);
+  await hear(page, interim('Mei plays the'));
+  await app.tap('Dictate');
+  await app.tap('Save and add another');
+  await hear(page, final('Mei plays the cello'), END);
+  await expect(app.text('Saved Mei')).toBeVisible();
+
+  await startListening(app);
+  await hear(page, interim('Ravi keeps bees'));
+  await app.save();
+  expect(await app.sql('SELECT text FROM detail')).toEqual([['Plays the cello'], ['Keeps bees']]);
+});
+
+test('speech replaces the selected word, and a tap on the other field ends listening', async ({
+  app,
+  page,
+}) => {
+  await app.open('/capture?name=Neve&detail=Rows');
+  await app.field('Name').dblclick({ position: { x: 10, y: 20 } });
+  await startListening(app);
+  await hear(page, final('Niamh'));
+  await app.field('One detail').click();
+  await expect(app.button('Dictate')).toHaveAttribute('aria-pressed', 'false');
+  await page.waitForTimeout(100);
+  await hear(page, final('so anyway'));
+  await expect(app.field('Name')).toHaveValue('Niamh');
+  await expect(app.field('One detail')).toHaveValue('Rows');
+});
+
+test('one sentence is filed whole, fits above the keyboard of a small phone, and is undone whole', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 375, height: 667 - 260 - 20 });
+  await app.open();
+  await app.capture('Kai', '', 'Corner Cafe');
+  await app.openCapture();
+  await startListening(app);
+  const save = await app.button('Save').boundingBox();
+  await hear(page, final('Um, I met Luis at the corner cafe, his number is 020 7946 0958'), END);
+  for (const part of [
+    app.field('Name'),
+    app.button('Remove Corner Cafe'),
+    app.button('Remove 020 7946 0958'),
+  ]) {
+    await expect(part).toBeInViewport({ ratio: 0.99 });
+  }
+  expect(await app.button('Save').boundingBox()).toEqual(save);
+  await app.save();
+  const luis = "SELECT phone FROM person JOIN personPlace ON personId = id WHERE name = 'Luis'";
+  expect(await app.sql(luis)).toEqual([['020 7946 0958']]);
+  await app.tap('Undo');
+  await expect(app.button('Remove 020 7946 0958')).toBeVisible();
+  expect(await app.sql(luis)).toEqual([]);
+});

@@ -3,44 +3,42 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 import { Announcement } from '@/components/Announcement';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
-import { AS_TYPED, FormField, type FieldProps } from '@/components/Field';
+import { AS_TYPED, Field } from '@/components/Field';
+import { MicButton } from '@/components/MicButton';
 import { goBack } from '@/components/pane';
 import { Sheet } from '@/components/Sheet';
-import { isListening, type Field } from '@/domain/dictation';
+import { dictationNews, isListening } from '@/domain/dictation';
 import { useTextRoom } from '@/theme/textRoom';
 import { space } from '@/theme/tokens';
-import { FilingChips, Offers } from './CaptureChips';
+import { FilingChips } from './FilingChips';
+import { Mending } from './Mending';
 import { MetBefore } from './MetBefore';
-import { MicButton } from './MicButton';
-import { savedMessage, useCapture, type CaptureSession, type CaptureStart } from './useCapture';
-import { hasWords } from './useDraft';
+import { StillThere } from './StillThere';
+import { useCapture, type CaptureSession } from './useCapture';
+import type { CaptureStart } from './useCaptureState';
+import { describe } from './useSaving';
 
-const HINTS = {
-  nothingHeard: 'Didn’t catch that. Try again, or type.',
-  tryAgain: 'Dictation stopped. Tap the mic to go on.',
-};
-
-function newsOf({ dictation: { state }, metAgain, receipt, origin }: CaptureSession): string | null {
-  if (state.obstacle) return 'Dictation is off. Settings says why.';
-  if (state.hint) return HINTS[state.hint];
-  if (isListening(state)) return 'Listening…';
-  if (metAgain) return `Saving adds to ${metAgain.name}`;
-  if (receipt) return savedMessage(receipt);
-  return origin === 'draft' ? 'Your draft is back' : null;
+function newsOf({ state: { draft, undoable, arrival }, dictation }: CaptureSession): string | null {
+  const lines = [
+    dictationNews(dictation.state),
+    draft.isUndone && 'Save undone. Mend it, or just close.',
+    draft.metAgain && `Saving adds to ${draft.metAgain.name}`,
+    arrival === 'resumed' && 'Your draft is back',
+    undoable && describe(undoable),
+  ];
+  return lines.find(Boolean) || null;
 }
 
-export function CaptureSheet({ start }: { start: CaptureStart }): ReactNode {
-  const nameInput = useRef<TextInput>(null);
-  const detailInput = useRef<TextInput>(null);
-  const session = useCapture(start, { name: nameInput, detail: detailInput });
-  const { draft, dictation, filing } = session;
-  const { isCramped } = useTextRoom();
+function HeaderAction({ session }: { session: CaptureSession }): ReactNode {
+  const { arrival, undoable } = session.state;
+  if (arrival !== 'typed')
+    return <Chip label="Discard" onPress={() => session.mend({ type: 'discarded' }, 'name')} />;
+  return undoable && <Chip label="Undo" onPress={session.undo} />;
+}
 
-  const fieldProps = (field: Field): Partial<FieldProps> => ({
-    autoFocus: session.field === field,
-    onFocus: () => session.noteFocus(field),
-    onChangeText: (text) => session.type(field, text),
-  });
+function Buttons({ session }: { session: CaptureSession }): ReactNode {
+  const { dictation } = session;
+  const { isCramped } = useTextRoom();
   const addAnother = (
     <Button
       label="Save and add another"
@@ -48,71 +46,59 @@ export function CaptureSheet({ start }: { start: CaptureStart }): ReactNode {
       style={[styles.another, !isCramped && styles.wide]}
     />
   );
-  const canDiscard = session.origin !== 'blank' && hasWords(draft.words);
+  return (
+    <>
+      <Announcement message={session.problem} isError />
+      {isCramped && addAnother}
+      <View style={styles.buttons}>
+        {dictation.isAvailable && (
+          <MicButton
+            isListening={isListening(dictation.state)}
+            level={dictation.level}
+            onPress={() => {
+              session.focus();
+              void dictation.pressMic();
+            }}
+          />
+        )}
+        {!isCramped && addAnother}
+        <Button
+          label="Save"
+          kind="main"
+          onPress={session.save}
+          style={isCramped ? styles.wide : styles.save}
+        />
+      </View>
+    </>
+  );
+}
 
+export function CaptureSheet({ start }: { start: CaptureStart }): ReactNode {
+  const session = useCapture(start, { name: useRef<TextInput>(null), detail: useRef<TextInput>(null) });
   return (
     <Sheet
       isRoute
       title="Add person"
       news={newsOf(session)}
       onClose={goBack}
-      action={
-        session.receipt ? (
-          <Chip label="Undo" onPress={session.undo} />
-        ) : (
-          canDiscard && <Chip label="Discard" onPress={session.discard} />
-        )
-      }
-      footer={
-        <>
-          <Announcement message={session.problem} isError />
-          {isCramped && addAnother}
-          <View style={styles.buttons}>
-            {dictation.isAvailable && (
-              <MicButton
-                isListening={isListening(dictation.state)}
-                level={dictation.level}
-                onPress={() => {
-                  session.focus();
-                  void dictation.pressMic();
-                }}
-              />
-            )}
-            {!isCramped && addAnother}
-            <Button
-              label="Save"
-              kind="main"
-              onPress={session.save}
-              style={isCramped ? styles.wide : styles.save}
-            />
-          </View>
-        </>
-      }
+      action={<HeaderAction session={session} />}
+      footer={<Buttons session={session} />}
     >
       {/* The sheet grows upward, so what comes and goes stands above the fields and moves nothing. */}
-      <Offers session={session} />
-      <MetBefore
-        typed={draft.words.name}
-        placeId={(draft.place ?? filing.gatheringPlace)?.id ?? null}
-        chosen={session.metAgain}
-        onToggle={session.toggleMetAgain}
-      />
-      <FormField
+      <StillThere session={session} />
+      <Mending session={session} />
+      <MetBefore session={session} />
+      <Field
         {...AS_TYPED}
-        {...fieldProps('name')}
-        ref={nameInput}
-        control={draft.form.control}
-        name="name"
+        {...session.fieldProps('name')}
+        autoFocus
         label="Name"
         placeholder="Who did you meet?"
         enterKeyHint="next"
         onSubmitEditing={() => session.focus('detail')}
       />
-      <FormField
-        {...fieldProps('detail')}
-        ref={detailInput}
-        control={draft.form.control}
-        name="detail"
+      <Field
+        {...session.fieldProps('detail')}
         label="One detail"
         placeholder="Something to remember"
         wraps

@@ -4,21 +4,36 @@ import { Icon } from '@/components/Icon';
 import { Strip } from '@/components/Strip';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { filingOf } from '@/domain/draft';
 import { PersonAvatar } from '@/entities/people/PersonRow';
+import { useNotebook } from '@/state/NotebookProvider';
+import { useAttempt } from '@/state/toasts';
 import { useLive } from '@/state/useLive';
-import type { Acquaintance } from '@/storage/capture';
+import type { Acquaintance } from '@/storage/metBefore';
 import { useTextRoom } from '@/theme/textRoom';
 import { colour, corner, size, space } from '@/theme/tokens';
+import type { CaptureSession } from './useCapture';
 
-interface Props {
-  typed: string;
-  placeId: string | null;
-  chosen: Acquaintance | null;
-  onToggle(person: Acquaintance): void;
-}
-
-export function MetBefore({ typed, placeId, chosen, onToggle }: Props): ReactNode {
+export function MetBefore({ session: { state, mend } }: { session: CaptureSession }): ReactNode {
+  const { name, metAgain } = state.draft;
+  const notebook = useNotebook();
+  const attempt = useAttempt();
+  const typed = metAgain?.typed ?? name;
+  const placeId = filingOf(state.draft).places.at(-1)?.id ?? null;
   const matches = useLive('findMetBefore', typed, placeId).data ?? [];
+  const chosen: Acquaintance | null =
+    metAgain &&
+    (matches.find(({ id }) => id === metAgain.id) ?? {
+      ...metAgain,
+      photoUri: null,
+      detail: null,
+      metAt: null,
+    });
+  const onToggle = ({ id }: Acquaintance): Promise<void> =>
+    attempt(async () => {
+      const person = chosen ? null : await notebook.getKnownPerson(id);
+      mend({ type: 'metAgain', person }, chosen ? 'name' : 'detail');
+    });
   const screen = useTextRoom();
   const room = Math.min(screen.width, size.sheet) - 2 * space.margin;
   const people = chosen ? [chosen] : matches;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
-import { Icon } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
 import { colour, corner, shadow, size } from '@/theme/tokens';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
 /** Each bar's share of the level. */
 const BARS = [0.5, 0.85, 1, 0.6];
