@@ -11,7 +11,7 @@ import { Touchable } from './Touchable';
 function ToastBar({ toast, isBrief }: { toast: Toast; isBrief: boolean }): ReactNode {
   const { message, isError, action } = toast;
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, isBrief && styles.solid]}>
       <View style={styles.message}>
         <Announcement
           message={message}
@@ -80,6 +80,8 @@ const styles = StyleSheet.create({
     boxShadow: shadow.floating,
     pointerEvents: 'box-none',
   },
+  // Beside a sheet, a tap that fell through would close it.
+  solid: { pointerEvents: 'auto' },
   message: { flexShrink: 1, minWidth: 0, maxWidth: size.sheet, padding: 14, pointerEvents: 'none' },
   action: {
     maxWidth: 170,

@@ -141,6 +141,7 @@ test.describe('Undo', () => {
     await expect(app.button('Undo')).toBeInViewport({ ratio: 1 });
     await app.button('Start gathering').press('Enter');
     await expect(app.dialog('New gathering').getByRole('button', { name: 'Undo' })).toBeVisible();
+    await page.getByRole('status').click({ force: true });
     for (const name of ['Undo', 'Close', 'Start']) {
       await expect(app.button(name)).toBeInViewport({ ratio: 1 });
       await app.button(name).click({ trial: true });
