@@ -209,7 +209,9 @@ test('a tablet shows list and detail together, and rotating keeps the selection 
   await page.keyboard.type('Half a tho');
   for (const viewport of [{ width: 744, height: 1024 }, TABLET]) {
     await page.setViewportSize(viewport);
-    await expect(app.heading('Circle')).toBeVisible({ visible: viewport === TABLET });
+    // The page under a sheet is hidden from screen readers.
+    const list = page.getByRole('heading', { name: 'Circle', exact: true, includeHidden: true });
+    await expect(list).toBeVisible({ visible: viewport === TABLET });
     await expect(app.field('Detail')).toHaveValue('Half a tho');
   }
 });
