@@ -34,7 +34,10 @@ function writeDetail(words: string[], reading: Reading, nameAt: number[]): strin
       .join('');
   const unread = words.filter((_, index) => index >= WORDS_READ && !isName.has(index)).join('');
   const cut = from < 0 ? tokens.length : from;
-  const before = trimEnd(kept(0, cut), JOINING_MARKS);
+  // "The plumber's name is Vic" leaves "The plumber".
+  const isNamed = /^(?:name|called|named)$/.test(tokenAt(tokens, leadIns[1]?.from ?? -1).key);
+  const opening = trimEnd(kept(0, cut), JOINING_MARKS);
+  const before = isNamed ? withoutClitic(opening) : opening;
   const after = kept(cut, tokens.length) + unread;
   const gap = before === '' ? '' : /[.!?。]/.test(before.slice(-1)) ? ' ' : ', ';
   return capitalise(close(before + gap + after));

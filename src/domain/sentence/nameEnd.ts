@@ -1,19 +1,20 @@
 /** Given where a name starts, finds where it ends. */
-import { AUXILIARIES, DETERMINERS, FOREIGN, IRREGULAR_PASTS, MODALS, SUBJECTS } from './grammarWords';
+import { DETERMINERS, FOREIGN, IRREGULAR_PASTS, MODALS, SUBJECTS } from './grammarWords';
 import { isEverydayWord, isVerbStem } from './lexicon';
-import { NAME_WORDS, PAIR_WORDS, PARTICLES, SUFFIXES, TITLES, TRAITS } from './peopleWords';
+import { LONE_NAME_WORDS, NAME_WORDS, PAIR_WORDS, PARTICLES, SUFFIXES, TITLES, TRAITS } from './peopleWords';
 import type { Reading } from './reading';
 import { isInitials, isPossessive, tokenAt, withoutClitic, type Token } from './tokens';
-import { isGrammar, isModifier, isOrdinary, isRole, isVerb, looksLikeName } from './wordKinds';
+import {
+  isGrammar,
+  isModifier,
+  isOrdinary,
+  isRole,
+  isVerb,
+  looksLikeName,
+  startsPredicate,
+} from './wordKinds';
 
 const LONGEST_NAME = 9;
-
-/** Whether the words from `index` say something of a subject before them: "(also) keeps bees". */
-export function startsPredicate(tokens: Token[], index: number): boolean {
-  const { key } = tokenAt(tokens, index);
-  if (isVerb(key) || MODALS.has(key)) return true;
-  return isModifier(key) && isVerb(tokenAt(tokens, index + 1).key);
-}
 
 /** Recognisers put a capital on the first word after a pause, so not every capital is a name's. */
 function capitalContinues(tokens: Token[], index: number): boolean {
@@ -33,54 +34,54 @@ function capitalContinues(tokens: Token[], index: number): boolean {
   return startsPredicate(tokens, index + 1) || SUBJECTS.has(next.key) || next.key === 'from';
 }
 
-/** With no capital to go by, a word belongs to the name by what it is and by what follows. */
-function plainWordContinues({ tokens }: Reading, index: number, length: number): boolean {
+function isNamePart({ key }: Token): boolean {
+  return NAME_WORDS.has(key) || looksLikeName(key);
+}
+
+/** "Tom green from Leeds" and "Tom green keeps bees", but not "Tom green jacket" or "Tom will move". */
+function nameWordContinues(tokens: Token[], index: number): boolean {
+  const { key, endsPhrase } = tokenAt(tokens, index);
+  const next = tokenAt(tokens, index + 1).key;
+  const beforeVerb = startsPredicate(tokens, index + 1);
+  if (endsPhrase || isPossessive(key) || tokens.slice(index + 1).every(isNamePart)) return true;
+  if (MODALS.has(key)) return beforeVerb && !isVerbStem(next) && next !== 'have';
+  if (isGrammar(key)) return false;
+  if (beforeVerb || SUBJECTS.has(next)) return true;
+  return (
+    !IRREGULAR_PASTS.has(key) && (isGrammar(next) || isRole(next) || looksLikeName(next) || TRAITS.has(next))
+  );
+}
+
+/** Almost any noun can be a surname where a surname would stand: "john stable keeps bees". */
+function ordinaryWordContinues(tokens: Token[], index: number, length: number): boolean {
   const { key: heard, endsPhrase } = tokenAt(tokens, index);
   const key = withoutClitic(heard);
   const next = tokenAt(tokens, index + 1);
-  const isLast = endsPhrase || next.key === '';
-  const beforeVerb = !isLast && startsPredicate(tokens, index + 1);
-  if (SUBJECTS.has(heard) && !(isLast && NAME_WORDS.has(heard))) return false;
-  if (key === 'a' || key === 'i') {
-    return (
-      !isLast &&
-      looksLikeName(next.key) &&
-      !isGrammar(tokenAt(tokens, index + 2).key.replace(/^(?:is|was|has|from|s?he)$/, ''))
-    );
-  }
-  if (!NAME_WORDS.has(key) && looksLikeName(key))
-    return (
-      !isPossessive(heard) ||
-      !isRole(next.key) ||
-      isRole(tokenAt(tokens, index + 2).key) ||
-      looksLikeName(tokenAt(tokens, index + 2).key)
-    );
-  if (isInitials(key) || SUFFIXES.has(key)) return true;
-  // "Said", "Her" and "Than" are names, and say nothing as the last word.
-  if (next.key === '' && /^(?:said|her|than|mean)$/.test(key)) return true;
-  if (/^(?:her|mean)$/.test(key) && tokens.length === index + 2 && looksLikeName(next.key)) return true;
-
-  if (NAME_WORDS.has(key)) {
-    if (isLast || heard !== key) return true;
-    const restIsName = tokens
-      .slice(index + 1)
-      .every((later) => NAME_WORDS.has(later.key) || looksLikeName(later.key));
-    if (restIsName) return true;
-    if (MODALS.has(key)) return beforeVerb && !isVerbStem(next.key) && next.key !== 'have';
-    if (isGrammar(key)) return false;
-    if (beforeVerb || SUBJECTS.has(next.key)) return true;
-    if (IRREGULAR_PASTS.has(key)) return false;
-    // "Tom Green from Leeds", but "Tom green jacket".
-    return isGrammar(next.key) || isRole(next.key) || looksLikeName(next.key) || TRAITS.has(next.key);
-  }
-  if (length > 2 || isGrammar(key) || isRole(key) || TRAITS.has(key) || isModifier(key) || !isOrdinary(key))
+  if (length > 2 || !isOrdinary(key)) return false;
+  if (isGrammar(key) || isRole(key) || TRAITS.has(key) || isModifier(key) || IRREGULAR_PASTS.has(key))
     return false;
-  if (isVerb(key)) return !IRREGULAR_PASTS.has(key) && length === 1 && /^(?:is|was|has)$/.test(next.key);
+  if (isVerb(key)) return length === 1 && /^(?:is|was|has)$/.test(next.key);
   if (next.key === '') return !key.endsWith('ing') || !isEverydayWord(key);
   if (length > 1 || key.endsWith('ing')) return false;
-  const isPlural =
-    next.key.endsWith('s') && !AUXILIARIES.has(next.key) && tokenAt(tokens, index + 1).endsPhrase;
-  return isLast || (beforeVerb && !isPlural && index + 2 < tokens.length);
+  // A last word that ends in "s" is rather a plural than a verb: "ravi model trains".
+  const isPlural = next.endsPhrase || index + 2 === tokens.length;
+  return endsPhrase || (startsPredicate(tokens, index + 1) && !isPlural);
+}
+
+/** With no capital to go by, a word belongs to the name by what it is and by what follows. */
+function plainWordContinues(tokens: Token[], index: number, length: number): boolean {
+  const { key: heard } = tokenAt(tokens, index);
+  const key = withoutClitic(heard);
+  const next = tokenAt(tokens, index + 1).key;
+  const afterNext = tokenAt(tokens, index + 2).key;
+  if (SUBJECTS.has(heard) && !(next === '' && NAME_WORDS.has(heard))) return false;
+  if (key === 'a') return looksLikeName(next) && !isRole(next) && !isRole(afterNext);
+  if (isInitials(key) || SUFFIXES.has(key)) return true;
+  if (LONE_NAME_WORDS.has(key) && tokens.length <= 3 && tokens.slice(index + 1).every(isNamePart))
+    return true;
+  if (NAME_WORDS.has(key)) return nameWordContinues(tokens, index);
+  if (!looksLikeName(key)) return ordinaryWordContinues(tokens, index, length);
+  return !isPossessive(heard) || !isRole(next) || looksLikeName(afterNext);
 }
 
 /** A keyboard gives the first word a capital and no other: "Ravi patel". */
@@ -104,7 +105,7 @@ function continues(reading: Reading, from: number, index: number): boolean {
   const length = index - from - (TITLES.has(tokenAt(tokens, from).key) ? 1 : 0);
   return length === 0
     ? !isGrammar(token.key) && (!isVerb(token.key) || NAME_WORDS.has(token.key))
-    : plainWordContinues(reading, index, length);
+    : plainWordContinues(tokens, index, length);
 }
 
 /** How many joining words ("van der", "and", "the") stand at `index` with more of the name after them. */

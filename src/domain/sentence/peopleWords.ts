@@ -36,7 +36,11 @@ export const ROLES = setOf(`
   officer soldier pilot plumber builder carpenter mechanic gardener farmer cleaner nanny babysitter childminder
   postman handyman hairdresser barber tailor runner swimmer climber walker player fan vicar priest pastor
   minister volunteer organiser organizer leader speaker researcher recruiter producer realtor captain guide
-  worker carer counsellor counselor translator investor entrepreneur firefighter librarian sommelier`);
+  worker carer counsellor counselor translator investor entrepreneur firefighter librarian sommelier
+  caretaker janitor roofer plasterer joiner decorator lifeguard treasurer cashier paralegal surveyor optician
+  marketer copywriter freelancer salesman saleswoman policeman policewoman fireman spokesman spokeswoman
+  comedian historian sculptor illustrator animator conductor composer chiropractor osteopath dietitian
+  headteacher principal supervisor mentor apprentice hubby missus bestie regular`);
 
 /** Said alone after a name, these describe the person. */
 export const TRAITS = setOf(`
@@ -56,8 +60,12 @@ export const NAMED_THINGS = setOf(`
 /** What a remark may be about, and so may open a sentence as a name does. */
 export const TOPICS = setOf(`
   birthday number phone mobile email surname nickname hair work job family party dinner lunch house home
-  hobby favourite favorite sorry thanks`);
+  hobby favourite favorite sorry thanks ask tell call text invite thank`);
 
+/** Names too, but only where nothing is said after them. */
+export const LONE_NAME_WORDS = setOf('said her than mean means');
+
+/** Ordinary words that are also given names, surnames, or syllables of romanised names. */
 export const NAME_WORDS = setOf(`
   amber angel april aria art ash atlas august autumn basil bill blaze blossom bob brook buck bud buddy carol chase
   cherry chip chuck clay cliff clover coral crystal curt daisy dawn dean don drew duke earl ebony emir faith
@@ -70,7 +78,7 @@ export const NAME_WORDS = setOf(`
   archer arias baker ball banks barber bell berry best binder bird bishop black bond bonnet booth bravo brewer
   bridges brooks brown burns bush butler carpenter cook cooper cox crane cross day drake evens fields finch fisher
   ford foster fowler fox frost fuller gates gentile gold gray green grey grove hale hall hardy hart hill hood
-  hunt king knight lamb lane law levy little long lopes love lovely butcher lynch marks marsh means marshal miller mills moon moss
+  hunt king knight lamb lane law levy little long lopes love lovely butcher lynch marks marsh marshal miller mills moon moss
   page park parks peters pope porter potter powers price rice rivers sharp shepherd short smith snow sparks steel
   stone strong swift tanner thatcher turner villa walker wall ward waters weaver weeks wells welter west white
   winter winters wise wolf wood woods wright young

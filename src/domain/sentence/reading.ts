@@ -49,6 +49,7 @@ function countFiller(tokens: Token[], index: number, isOpening: boolean, inEngli
     const isApart = isOpening || (startsPhrase && phrase.at(-1)?.endsPhrase && key !== 'i');
     if (isApart && FILLER_PHRASES.has(phrase.map((token) => token.key).join('_'))) return phrase.length;
   }
+  if (isOpening && endsPhrase && /^(?:cool|great|good|nice|sorry|wait|no)$/.test(key)) return 1;
   if (isOpening) return OPENING_FILLERS.has(key) && !opensName(tokens, index) ? 1 : 0;
   return isSetOff && /^(?:like|ok|okay|yeah|well|so)$/.test(key) ? 1 : 0;
 }
