@@ -78,7 +78,7 @@ describe('in any jumble of words', () => {
     wordsOf(`um uh er oh so okay yeah right hey like let me think today i we just also got was is has have had and
       met meet ran into saw spoke talking chatting introduced to with lovely nice a an the this that there here
       it he she they his her their name called named goes by who guy woman girl man lady bloke someone add
-      remember note self new friend no sorry wait mean das ist can you himself as of one nice`),
+      remember note self new friend no sorry wait mean das ist turns out can you himself as of one nice`),
   );
 
   test('no word is lost or made up, and the detail keeps their order', () => {

@@ -5,7 +5,7 @@ const named = (...names) => names.map((name) => ({ id: `id of ${name}`, name }))
 const KNOWN = {
   today: '2027-06-10',
   region: 'GB',
-  places: named('Corner Café', 'The Gym', "St Mary's", 'CrossFit', 'London', 'Зал'),
+  places: named('Corner Café', 'The Gym', "St Mary's", 'CrossFit', 'London', 'Зал', 'Work', 'Park'),
   gatherings: named("Ana & Raj's wedding", 'Friday Club'),
 };
 
@@ -33,7 +33,11 @@ test.each([
   ['I met Luis, barista at Corner Cafe', 'place Corner Café?'],
   ['Sam met his wife at the gym', 'place The Gym?'],
   ["I've never met her at the gym", 'place The Gym?'],
+  ['Sam saw Oasis at the gym', 'place The Gym?'],
+  ['I was at Corner Cafe yesterday and I met Luis', 'place Corner Café', 'day 2027-06-09'],
   ['Jack London writes novels'],
+  ['Sam Park does work on boats'],
+  ['Met Priya at a conference'],
   ["Met Meera at Ana and Raj's wedding", "gathering Ana & Raj's wedding"],
   ['Met Meera at Friday Club', 'gathering Friday Club'],
   ['Met Omar at the climbing wall, he sets routes', 'new place Climbing wall?'],
@@ -74,6 +78,7 @@ test.each([
   ["Tom's birthday is May the twenty first", 'birthday 5/21'],
   ['Born on the third of May nineteen ninety two', 'birthday 5/3/1992'],
   ['born June 1st two thousand and four', 'birthday 6/1/2004'],
+  ['Sam turns 40 on the 3rd of May', 'birthday 5/3'],
   ['Birthday 3/5/1990', 'birthday 5/3/1990'],
   ['Birthday is February 29th', 'birthday 2/29'],
   ['Birthday 3 May, 20 years at sea', 'birthday 5/3'],

@@ -7,7 +7,7 @@ const LONGEST_CUE = 12;
 const ending = (pattern: string): RegExp => new RegExp(`(?:^| )(?:${pattern})$`);
 
 const SPEAKER = `(?:(?:and |so )?(?:i|we)(?:'ve|'m|'re)? )?(?:(?:have|had|was|were|am|been|got|just|also|finally|then|actually|literally) ){0,3}`;
-const MET = `met(?: up)?(?: with)?|(?:ran|run|bumped) into|came across|caught up with|saw|introduced to|(?:talk|chatt?)(?:ed|ing) (?:to|with)|(?:spoke|speaking) (?:to|with)|(?:had|having) a (?:chat|talk) with|to (?:meet|know)|(?:nice|good|great|lovely) (?:to meet|meeting)`;
+const MET = `met(?: up)?(?: with)?|(?:i'm|we're) meeting|(?:ran|run|bumped) into|came across|caught up with|saw|introduced to|(?:talk|chatt?)(?:ed|ing) (?:to|with)|(?:spoke|speaking) (?:to|with)|(?:had|having) a (?:chat|talk) with|to (?:meet|know)|(?:nice|good|great|lovely) (?:to meet|meeting)`;
 const SOMEONE = `(?:like )?(?:(?:a|an|this|some|the) )?(?:${[...ANYONE].join('|')})`;
 const NAMED = `(?:and )?(?:(?:who|that|he|she|they)(?:'s|'re)? )?(?:(?:is|was|are) )?(?:called|named|(?:goes )?by the name(?: of)?|goes by)`;
 const NAME_IS = `(?:and )?(?:i think )?(?:(?:his|her|their|the|whose) )?(?:first |full )?(?:name(?: is|'s| was| of|s are)|(?:his|her) names?)|(?:(?:everyone|they|people|we) )?calls? (?:him|her|them|himself|herself)|(?:s?he )?introduced (?:him|her)self as`;

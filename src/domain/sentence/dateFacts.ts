@@ -11,7 +11,8 @@ import { covers, keysOf, tokenAt, type Span, type Token } from './tokens';
 import type { Fact, Known } from './types';
 
 const NOON = 12;
-const BIRTHDAY_WORD = /^(?:birthday|bday|b-day|born|birth|dob)(?:'s)?$/;
+const MOST_DAYS = 3;
+const BIRTHDAY_WORD = /^(?:birthday|bday|b-day|born|birth|dob|turns)(?:'s)?$/;
 const BEFORE_DATE = /^(?:is|was|on|falls|it's|this|next)$/;
 // prettier-ignore
 const NEAR_DAYS = new Map([['yesterday', -1], ['today', 0], ['tomorrow', 1]]);
@@ -40,14 +41,15 @@ export function findBirthday(tokens: Token[], name: Span | undefined, known: Kno
     const before = keysOf(tokens, cue - 2, cue);
     // "Met her at Sam's birthday yesterday" is a party, and "her son was born" is not her.
     if (/\b(?:at \S+|(?:son|daughter|baby|twins|kid)(?: was| were)?)$/.test(before)) continue;
-    let from = cue + (tokenAt(tokens, cue + 1).key === 'in' ? 3 : 1);
+    // The date may follow a place or an age: "born in Leeds on", "turns 40 on".
+    let from = cue + (tokenAt(tokens, cue + 1).key === 'in' ? 3 : key === 'turns' ? 2 : 1);
     while (BEFORE_DATE.test(tokenAt(tokens, from).key)) from++;
     const said = tokenAt(tokens, from).key;
     const isWeekday = WEEKDAYS.has(said);
     const exact = readDate(tokens, isWeekday ? from + 1 : from, known.region);
     const isPastWeekday = isWeekday && /\bwas\b|born/.test(keysOf(tokens, cue - 2, from));
     const date = exact ?? (isPastWeekday ? undefined : readNearDay(said, known.today));
-    if (!date || birthdayProblem(toBirthday(date), known.today)) continue;
+    if (!date || (key === 'turns' && !exact) || birthdayProblem(toBirthday(date), known.today)) continue;
     // "On Friday" may mean the one after next.
     return [{ kind: 'birthday', ...toBirthday(date), isSure: exact !== undefined || !isWeekday }];
   }
@@ -87,12 +89,13 @@ function readPastDay(tokens: Token[], at: number, { today, region }: Known): Cal
 export function findDay(reading: Reading, name: Span | undefined, known: Known): Fact[] {
   const { tokens, mentions } = reading;
   const spans = name ? [name, ...mentions] : mentions;
-  const days = tokens.flatMap((_, at) => {
+  const days: { at: number; day: CalendarDate }[] = [];
+  for (let at = 0; at < tokens.length && days.length < MOST_DAYS; at++) {
     const day = readPastDay(tokens, at, known);
-    const isOther = !day || spans.some((span) => covers(span, at));
-    return isOther || /birthday(?: is| was)/.test(keysOf(tokens, at - 3, at)) ? [] : [{ at, day }];
-  });
-  const sure = days.slice(0, 3).find(({ at }) => isAboutMeeting(reading, name, at));
+    if (!day || spans.some((span) => covers(span, at))) continue;
+    if (!/birthday (?:is|was)/.test(keysOf(tokens, at - 3, at))) days.push({ at, day });
+  }
+  const sure = days.find(({ at }) => isAboutMeeting(reading, name, at));
   const found = sure ?? days.find(({ at }) => /^(?:yesterday|night)$/.test(tokenAt(tokens, at).key));
   return found ? [{ kind: 'day', day: found.day, isSure: found === sure }] : [];
 }

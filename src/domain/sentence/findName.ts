@@ -6,6 +6,7 @@ import { ownsSomething } from './ownership';
 import { PAIR_WORDS, PARTICLES } from './peopleWords';
 import type { Reading } from './reading';
 import { covers, tokenAt, type Span, type Token } from './tokens';
+import { isPlainName } from './wordKinds';
 
 /** Nobody talks for longer than this before saying who. */
 const WORDS_SEARCHED = 40;
@@ -38,6 +39,7 @@ function isTooLong(tokens: Token[], { from, to }: Span): boolean {
 /** The run of words that most strongly names the person, wherever it stands. */
 export function findName(reading: Reading): Span | undefined {
   const { tokens, mentions } = reading;
+  if (mentions.length === 0 && isPlainName(tokens)) return { from: 0, to: tokens.length };
   let best: Span | undefined;
   let bestWeight = WEIGHT.none;
   for (let from = 0; from < Math.min(tokens.length, WORDS_SEARCHED); from++) {

@@ -7,11 +7,18 @@ import { isRole, isVerb } from './wordKinds';
 const LONGEST_CLAUSE = 16;
 
 /** In "he met his wife at the gym" the meeting is not ours. */
-function isOurMeeting({ tokens }: Reading, cue: Span): boolean {
+function isOurMeeting({ tokens }: Reading, name: Span | undefined, cue: Span): boolean {
   if (/^(?:and |so )?(?:i|we)\b/.test(keysOf(tokens, cue.from, cue.to))) return true;
   const subject = tokenAt(tokens, cue.from - 1);
   if (!subject.endsPhrase && /^(?:he|she|they|who|never|not|\w+n't)$/.test(subject.key)) return false;
-  const isTheirs = /^(?:his|her|their)$/.test(tokenAt(tokens, cue.to).key);
+  const object = tokenAt(tokens, cue.to).key;
+  const isAfterName = name?.to === cue.from && !subject.endsPhrase;
+  if (
+    isAfterName &&
+    !(/^(?:him|her|them|last)$/.test(object) || PREPOSITIONS.has(object) || TIME_WORDS.has(object))
+  )
+    return false;
+  const isTheirs = /^(?:his|her|their)$/.test(object);
   return cue.from === 0 || !(isTheirs && isRole(tokenAt(tokens, cue.to + 1).key));
 }
 
@@ -29,7 +36,10 @@ export function isAboutMeeting(reading: Reading, name: Span | undefined, index: 
     const cue = Math.max(
       ...[CUES.met, CUES.sharedMoment, CUES.introduced].map((met) => cueBefore(met, tokens, at + 1)),
     );
-    if (cue > 0) return isOurMeeting(reading, { from: at + 1 - cue, to: at + 1 });
+    if (cue > 0) return isOurMeeting(reading, name, { from: at + 1 - cue, to: at + 1 });
+    // "I was at the gym and met Sam".
+    if (name && name.from > at && /^(?:(?:i|we) )?(?:was|were)$/.test(keysOf(tokens, 0, at + 1)))
+      return isBare;
     const isNoun =
       (isCapital && at > 0) || DETERMINERS.has(tokenAt(tokens, at - 1).key) || TIME_WORDS.has(key);
     const isNaming = key === 'called' || key === 'named';

@@ -1,12 +1,13 @@
 /** Given where a name starts, finds where it ends. */
 import { DETERMINERS, FOREIGN, IRREGULAR_PASTS, MODALS, SUBJECTS } from './grammarWords';
 import { isEverydayWord, isVerbStem } from './lexicon';
-import { LONE_NAME_WORDS, NAME_WORDS, PAIR_WORDS, PARTICLES, SUFFIXES, TITLES, TRAITS } from './peopleWords';
+import { NAME_WORDS, PAIR_WORDS, PARTICLES, SUFFIXES, TITLES, TRAITS } from './peopleWords';
 import type { Reading } from './reading';
 import { isInitials, isPossessive, tokenAt, withoutClitic, type Token } from './tokens';
 import {
   isGrammar,
   isModifier,
+  isNamePart,
   isOrdinary,
   isRole,
   isVerb,
@@ -34,16 +35,13 @@ function capitalContinues(tokens: Token[], index: number): boolean {
   return startsPredicate(tokens, index + 1) || SUBJECTS.has(next.key) || next.key === 'from';
 }
 
-function isNamePart({ key }: Token): boolean {
-  return NAME_WORDS.has(key) || looksLikeName(key);
-}
-
 /** "Tom green from Leeds" and "Tom green keeps bees", but not "Tom green jacket" or "Tom will move". */
 function nameWordContinues(tokens: Token[], index: number): boolean {
   const { key, endsPhrase } = tokenAt(tokens, index);
   const next = tokenAt(tokens, index + 1).key;
   const beforeVerb = startsPredicate(tokens, index + 1);
-  if (endsPhrase || isPossessive(key) || tokens.slice(index + 1).every(isNamePart)) return true;
+  if (endsPhrase || isPossessive(key) || tokens.slice(index + 1).every((later) => isNamePart(later.key)))
+    return true;
   if (MODALS.has(key)) return beforeVerb && !isVerbStem(next) && next !== 'have';
   if (isGrammar(key)) return false;
   if (beforeVerb || SUBJECTS.has(next)) return true;
@@ -77,8 +75,6 @@ function plainWordContinues(tokens: Token[], index: number, length: number): boo
   if (SUBJECTS.has(heard) && !(next === '' && NAME_WORDS.has(heard))) return false;
   if (key === 'a') return looksLikeName(next) && !isRole(next) && !isRole(afterNext);
   if (isInitials(key) || SUFFIXES.has(key)) return true;
-  if (LONE_NAME_WORDS.has(key) && tokens.length <= 3 && tokens.slice(index + 1).every(isNamePart))
-    return true;
   if (NAME_WORDS.has(key)) return nameWordContinues(tokens, index);
   if (!looksLikeName(key)) return ordinaryWordContinues(tokens, index, length);
   return !isPossessive(heard) || !isRole(next) || looksLikeName(afterNext);
@@ -94,7 +90,7 @@ function continues(reading: Reading, from: number, index: number): boolean {
   const token = tokenAt(tokens, index);
   if (!/\p{L}/u.test(token.key) || token.text.startsWith('(')) return false;
   if (
-    mentions.some((mention) => mention.from === index && (mention.to > index + 1 || isOrdinary(token.key)))
+    mentions.some((mention) => mention.from === index && (mention.to > index + 1 || !isNamePart(token.key)))
   ) {
     return false;
   }

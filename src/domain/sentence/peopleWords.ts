@@ -73,7 +73,7 @@ export const NAME_WORDS = setOf(`
   hunter ion iris ivy jack jade jay john joy junior ken kit lance laurel lily maria marina mark martin mason
   mat matt max maxim may meg melody mercy mike miles misty nick nil norm olive opal pat patty pearl peg penny
   peter pierce pip poppy prince princess ray reed rich river rob robin rod roman rose rosemary ruby rusty saga
-  sage sally sandy scarlet shams sherry sierra sky sue sultan summer sunny victor violet viola wade warren will
+  sage sally sandy scarlet shams sheikh sherry sierra sky sue sultan summer sunny victor violet viola wade warren will
   willow wren
   archer arias baker ball banks barber bell berry best binder bird bishop black bond bonnet booth bravo brewer
   bridges brooks brown burns bush butler carpenter cook cooper cox crane cross day drake evens fields finch fisher
@@ -82,5 +82,5 @@ export const NAME_WORDS = setOf(`
   page park parks peters pope porter potter powers price rice rivers sharp shepherd short smith snow sparks steel
   stone strong swift tanner thatcher turner villa walker wall ward waters weaver weeks wells welter west white
   winter winters wise wolf wood woods wright young
-  an bun can chin chow dam den din do gang go goo he ho kiss lee lie low ma no oh ok pang pen pop ram rim sang
-  sat say shin sin so son song sow sun sung tan tang thy ting toy um van wan wit won woo yang yen`);
+  an bun can chin chow dam den din do gang go goo ha he ho kiss lee lie low ma no o oh ok u pang pen pop ram rim sang
+  sat say shin sin so son song sow sun sung tan tang thy ting toy uhm um van wan wit won woo yang yen`);

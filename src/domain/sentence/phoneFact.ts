@@ -7,6 +7,7 @@ import type { Fact } from './types';
 
 const FEWEST_DIGITS = 7;
 const MOST_DIGITS = 15;
+const MOST_NUMBERS = 3;
 const CUE_REACH = 4;
 const PHONE_WORD =
   /^(?:number|phone|mobile|cell|cellphone|tel|telephone|whatsapp|call|ring|text|reach)(?:'s)?$/;
@@ -21,10 +22,12 @@ function isValid(phone: string, region: string | null): boolean {
 /** A number called a phone number is sure. Bare digits are offered when they are a number of the region. */
 export function findPhone(tokens: Token[], name: Span | undefined, region: string | null): Fact[] {
   const found: Fact[] = [];
-  for (let from = 0; from < tokens.length; from++) {
+  let tried = 0;
+  for (let from = 0; from < tokens.length && tried < MOST_NUMBERS; from++) {
     const { digits: phone, to } = readDigits(tokens, from);
     const count = phone.replace(/\D/g, '').length;
     if (count >= FEWEST_DIGITS && count <= MOST_DIGITS && phone.length <= LIMITS.phone && !DATE.test(phone)) {
+      tried++;
       let cue = from - 1;
       while (cue >= from - CUE_REACH && !PHONE_WORD.test(tokenAt(tokens, cue).key)) cue--;
       const isCued = cue >= from - CUE_REACH;

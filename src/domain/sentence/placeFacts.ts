@@ -1,6 +1,7 @@
 import { LIMITS } from '../limits';
 import { capitalise } from '../text';
-import { setOf } from './grammarWords';
+import { PREPOSITIONS, setOf } from './grammarWords';
+import { isVerbStem } from './lexicon';
 import { isAboutMeeting } from './meeting';
 import { TRAITS } from './peopleWords';
 import type { Reading } from './reading';
@@ -46,7 +47,8 @@ function findNewPlace(reading: Reading, name: Span | undefined): Fact[] {
     const hasArticle = ARTICLES.has(tokenAt(tokens, at + 1).key);
     const from = at + (hasArticle ? 2 : 1);
     const to = findPlaceEnd(reading, name, from);
-    if (to === from || NOT_PLACES.has(tokenAt(tokens, to - 1).key)) continue;
+    if (to === from || tokenAt(tokens, at + 1).key === 'a' || NOT_PLACES.has(tokenAt(tokens, to - 1).key))
+      continue;
     if (mentions.some((mention) => covers(mention, from))) continue;
     const previous = tokenAt(tokens, at - 1).key;
     // "In" also dresses people: "the guy in the red scarf".
@@ -70,7 +72,15 @@ export function findPlaces(reading: Reading, name: Span | undefined): Fact[] {
   const facts = new Map<string, Fact>();
   for (const { kind, id, name: known, from, to } of mentions) {
     const at = findPreposition(tokens, from);
-    const isWord = to === from + 1 && isGrammar(tokenAt(tokens, from).key);
+    const { key, isLower } = tokenAt(tokens, from);
+    const previous = tokenAt(tokens, from - 1);
+    // A place called Work is not meant in "does work on boats".
+    const isPlaced =
+      previous.endsPhrase ||
+      PREPOSITIONS.has(previous.key) ||
+      ARTICLES.has(previous.key) ||
+      name?.to === from;
+    const isWord = to === from + 1 && (isGrammar(key) || (isLower && isVerbStem(key) && !isPlaced));
     if (isWord || (name && covers(name, from))) continue;
     // "At the gym shop" may be somewhere else.
     const isWhole =
@@ -82,6 +92,6 @@ export function findPlaces(reading: Reading, name: Span | undefined): Fact[] {
     if (!facts.get(kind + id)?.isSure) facts.set(kind + id, { kind, id, name: known, isSure });
   }
   const found = [...facts.values()];
-  const isPlaced = found.some(({ kind, isSure }) => kind === 'place' && isSure);
-  return isPlaced ? found : [...found, ...findNewPlace(reading, name)];
+  const isFiled = found.some(({ kind, isSure }) => kind === 'place' && isSure);
+  return isFiled ? found : [...found, ...findNewPlace(reading, name)];
 }

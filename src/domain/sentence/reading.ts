@@ -3,7 +3,7 @@ import { findMentions, type Mention } from './mentions';
 import { NAME_WORDS } from './peopleWords';
 import { readTokens, tokenAt, type Token } from './tokens';
 import type { Known } from './types';
-import { isForeign, looksLikeName } from './wordKinds';
+import { isForeign, isPlainName } from './wordKinds';
 
 /** A sentence with its fillers taken out. */
 export interface Reading {
@@ -23,13 +23,7 @@ const KOREAN_SYLLABLES =
 function opensName(tokens: Token[], index: number): boolean {
   const { key, endsPhrase } = tokenAt(tokens, index);
   if (!NAME_WORDS.has(key) || endsPhrase) return false;
-  return KOREAN_SYLLABLES.test(tokenAt(tokens, index + 1).key) || (index === 0 && isBareName(tokens));
-}
-
-function isBareName(tokens: Token[]): boolean {
-  const isNamePart = ({ key, endsPhrase }: Token, index: number): boolean =>
-    (NAME_WORDS.has(key) || looksLikeName(key)) && (!endsPhrase || index === tokens.length - 1);
-  return tokens.length <= 4 && tokens.every(isNamePart);
+  return KOREAN_SYLLABLES.test(tokenAt(tokens, index + 1).key) || (index === 0 && isPlainName(tokens));
 }
 
 /** How many words of filler start at `index`. */
@@ -38,7 +32,7 @@ function countFiller(tokens: Token[], index: number, isOpening: boolean, inEngli
   const startsPhrase = tokenAt(tokens, index - 1).endsPhrase;
   const isSetOff = startsPhrase && endsPhrase;
   if (HESITATIONS.has(key)) {
-    const isName = (isCapital && !startsPhrase) || opensName(tokens, index) || isBareName(tokens);
+    const isName = (isCapital && !startsPhrase) || opensName(tokens, index) || isPlainName(tokens);
     // "Um" and "er" are words in Portuguese and German.
     return isSetOff || (!isName && (inEnglish || (isOpening && !/^(?:um|er)$/.test(key)))) ? 1 : 0;
   }

@@ -12,12 +12,13 @@ import {
   TIME_WORDS,
 } from './grammarWords';
 import { isAdverb, isEnglishWord, isInflectedVerb } from './lexicon';
-import { NAME_WORDS, ROLES, TRAITS } from './peopleWords';
-import { tokenAt, type Token } from './tokens';
+import { LONE_NAME_WORDS, NAME_WORDS, PARTICLES, ROLES, TRAITS } from './peopleWords';
+import { isPossessive, tokenAt, type Token } from './tokens';
 
+const LONGEST_PLAIN_NAME = 7;
 const GRAMMAR = [SUBJECTS, DETERMINERS, PREPOSITIONS, AUXILIARIES, ADVERBS, CONNECTIVES, TIME_WORDS, NUMBERS];
 const ROLE_ENDING = /^.{3,}(?:[aeiorlnpt]ist|ician|keeper|maker|grapher|ologer|-in-law|sitter|worker)$/;
-const ENGLISH_ENDING = /^[a-z]{4,}(?:tion|ology|ment|ness|[iy][sz]ed|[kptv]ing|ically)s?$/;
+const ENGLISH_ENDING = /^[a-z]{4,}(?:tion|ology|ment|ness|[iy][sz]ed|[kpt]ing|ically)s?$/;
 
 export function isGrammar(key: string): boolean {
   return GRAMMAR.some((words) => words.has(key));
@@ -49,13 +50,32 @@ export function isOrdinary(key: string): boolean {
   const parts = key.split('-', 4);
   const isCompound =
     parts.length > 1 && parts.every((part) => /^(?:co|re|non|semi)$/.test(part) || isOrdinary(part));
-  return (isCompound && !parts.every((part) => NAME_WORDS.has(part))) || ENGLISH_ENDING.test(key);
+  // "Chin-lung" is a name, and "long-haired" is not.
+  return (isCompound && (!NAME_WORDS.has(parts[0] ?? '') || key.endsWith('ed'))) || ENGLISH_ENDING.test(key);
 }
 
 /** Whether the word would be taken for a name with no capital and no context to go by. */
 export function looksLikeName(key: string): boolean {
   if (!/^ʻ?\p{L}[^\d@]*$/u.test(key)) return false;
   return NAME_WORDS.has(key) ? !isGrammar(key) : !isOrdinary(key);
+}
+
+export function isNamePart(key: string): boolean {
+  return NAME_WORDS.has(key) || looksLikeName(key);
+}
+
+/** The text is a full name and nothing else, with its capitals all there or all missing. */
+export function isPlainName(tokens: Token[]): boolean {
+  if (tokens.length > LONGEST_PLAIN_NAME) return false;
+  const words = tokens.filter(({ key }) => !PARTICLES.has(key) && !LONE_NAME_WORDS.has(key));
+  const isMixed = tokens.some(({ isCapital }) => isCapital) && words.some(({ isLower }) => isLower);
+  const isOnePhrase = !tokens.slice(0, -1).some(({ endsPhrase }) => endsPhrase);
+  return (
+    tokens.length > 1 &&
+    !isMixed &&
+    isOnePhrase &&
+    words.every(({ key }) => isNamePart(key) && !isPossessive(key))
+  );
 }
 
 /**
