@@ -1,5 +1,5 @@
 import type { Named, Person } from './model';
-import { phoneKey } from './phones';
+import { phoneKey, readNumbers } from './phones';
 import { fold } from './text';
 
 export interface DeviceContact extends Named {
@@ -12,8 +12,10 @@ export type ContactMatch =
   | { kind: 'doubtful'; candidates: DeviceContact[] };
 
 export function holdsPhone(contact: DeviceContact, phone: string | null, region: string | null): boolean {
-  const key = phone === null ? '' : phoneKey(phone, region);
-  return key !== '' && contact.phones.some((held) => phoneKey(held, region) === key);
+  const keysOf = (field: string): string[] =>
+    readNumbers(field, region).map((number) => phoneKey(number, region));
+  const keys = keysOf(phone ?? '');
+  return keys.length > 0 && contact.phones.flatMap(keysOf).some((key) => keys.includes(key));
 }
 
 /** The stored id, then the phone, then the name. Anything short of certain is left to the user. */

@@ -1,22 +1,77 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import type * as Library from 'libphonenumber-js/min';
 import { westernDigits } from './text';
 
-const SHORTEST_FULL_NUMBER = 7;
+/** One number out of a phone field, which is free text. */
+export interface PhoneNumber {
+  /** As it stands in the field. */
+  shown: string;
+  /** Digits and a leading plus. No country code is added, as the device's region may not be the number's. */
+  dialled: string;
+}
 
-/** The first number in the text, as digits and a leading plus. An extension or a second number is left off. */
-export function dialable(phone: string): string {
-  const text = westernDigits(phone.normalize('NFKC')).replace(/(\+[\d\s]+)\(0\)/, '$1');
-  const [run = ''] = /\+?[\s(]*\d[^\p{L},;#*+]*/u.exec(text) ?? [];
-  // A slash parts an area code from its number, but also one number from the next.
-  return run
-    .split('/')
-    .map((part) => part.replace(/[^\d+]/g, ''))
-    .reduce((number, part) => (number.length < SHORTEST_FULL_NUMBER ? number + part : number));
+const FEWEST_DIGITS = { alone: 3, amongWords: 5, besideAnother: 7 };
+const MOST_DIGITS = 15;
+const KEYPAD = '22233344455566677778889999';
+const SPELLED = /(?<![\d+][ .-]?)(?:\+?1[ .-]?)?\(?8\d\d\)?[ .-](?:[a-z\d][.-]?){6}[a-z]+\b/gi;
+const NOT_DIALLED = /\b\d(?:st|nd|rd|th)\b|(?<=\d[ ,(]*)(?:x|ext\.?|extension|,,|#) ?\d+/gi;
+const DIGIT_GROUPS = /(?:\(\+?\d+\)|(?:\+ ?)?\d)(?:[ ./-]*(?:\(\d+\)|\d))*/g;
+
+// Required on first use: the pages that dial are loaded at launch, and its tables are large.
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+const library = (): typeof Library => require('libphonenumber-js/min') as typeof Library;
+
+const countDigits = (text: string): number => text.replace(/\D/g, '').length;
+
+function inRegion(region: string | null): { defaultCountry?: Library.CountryCode } {
+  return region !== null && library().isSupportedCountry(region) ? { defaultCountry: region } : {};
+}
+
+/** "1-800-FLOWERS" as a keypad types it. The library reads no letters. */
+function onKeypad(spelled: string): string {
+  return spelled.toUpperCase().replace(/[A-Z]/g, (letter) => KEYPAD.charAt(letter.charCodeAt(0) - 65));
+}
+
+/** The numbers in a run of digit groups. A run that the library does not know, such as a local number, stays whole. */
+function numbersIn(run: string, region: string | null): string[] {
+  // Two numbers in the same pattern, which the library cannot part when spaces are all they have between them.
+  const twin = /^(.+)[ /]+\1$/.exec(run.replace(/\d/g, '0'))?.[1]?.trim() ?? '';
+  const [first] = library().findPhoneNumbersInText(run, inRegion(region));
+  const known = first?.startsAt === 0 ? run.slice(0, first.endsAt) : '';
+  const head = [known, run.slice(0, twin.length)].find(
+    (part) => countDigits(part) >= FEWEST_DIGITS.besideAnother,
+  );
+  if (head === undefined) return [run];
+  const rest = run.slice(head.length).replace(/^[ ./-]+/, '');
+  return countDigits(rest) < FEWEST_DIGITS.besideAnother ? [head] : [head, ...numbersIn(rest, region)];
+}
+
+function dialling(shown: string): string {
+  const digits = shown.replace(/[^\d+]/g, '');
+  return library().parsePhoneNumberFromString(digits)?.number ?? digits;
+}
+
+/** Every different number in the field, in order, without labels and extensions. */
+export function readNumbers(field: string, region: string | null): PhoneNumber[] {
+  const text = westernDigits(field.normalize('NFKC'))
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\p{Pd}/gu, '-')
+    .replace(SPELLED, onKeypad)
+    .replace(NOT_DIALLED, ';');
+  const fewest = /[\p{L}*#]/u.test(text) ? FEWEST_DIGITS.amongWords : FEWEST_DIGITS.alone;
+  const numbers = (text.match(DIGIT_GROUPS) ?? [])
+    .flatMap((run) => numbersIn(run, region))
+    .filter((shown) => countDigits(shown) >= fewest && countDigits(shown) <= MOST_DIGITS)
+    .map((shown) => ({ shown, dialled: dialling(shown) }));
+  return [...new Map(numbers.map((number) => [phoneKey(number, region), number])).values()];
 }
 
 /** Equal for two ways of writing one number on a phone in that region. */
-export function phoneKey(phone: string, region: string | null): string {
-  const number = dialable(phone);
-  const country = region !== null && isSupportedCountry(region) ? region : undefined;
-  return parsePhoneNumberFromString(number, country)?.number ?? number;
+export function phoneKey({ dialled }: PhoneNumber, region: string | null): string {
+  return library().parsePhoneNumberFromString(dialled, inRegion(region))?.number ?? dialled;
+}
+
+/** Why Text and Call would have nothing to dial. An empty field is fine. */
+export function phoneProblem(text: string, region: string | null): string | undefined {
+  if (text.trim() === '' || readNumbers(text, region).length > 0) return undefined;
+  return 'No phone number can be read here. Check the digits, and put a comma between two numbers.';
 }

@@ -1,15 +1,41 @@
 import { canOpenURL, openSettings, openURL } from 'expo-linking';
-import { dialable } from '@/domain/phones';
+import { AppState } from 'react-native';
 import { Refusal } from '@/domain/refusal';
 
-export async function openNumber(scheme: 'tel' | 'sms', phone: string): Promise<void> {
-  const number = dialable(phone);
-  const url = `${scheme}:${number}`;
+/** Leaving later than this is not for the call: iOS asked "Call?" and the answer was Cancel. */
+const LEAVES_WITHIN_MS = 60_000;
+
+/** Calls back on the return from another app, until the returned function is called. */
+function awaitReturn(onReturn: () => void): () => void {
+  const askedAt = Date.now();
+  let hasLeft = false;
+  // "inactive" is only a system question lying over the app.
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'background' && !hasLeft) {
+      hasLeft = true;
+      if (Date.now() - askedAt > LEAVES_WITHIN_MS) subscription.remove();
+    } else if (state === 'active' && hasLeft) {
+      subscription.remove();
+      onReturn();
+    }
+  });
+  return () => subscription.remove();
+}
+
+export async function openNumber(
+  scheme: 'tel' | 'sms',
+  number: string,
+  onReturn?: () => void,
+): Promise<void> {
+  const url = `${scheme}:${number.replace(/[^\d+]/g, '')}`;
+  // Android can leave before openURL answers.
+  const stopWaiting = awaitReturn(() => onReturn?.());
   try {
-    if (number !== '' && (await canOpenURL(url))) return void (await openURL(url));
+    if (await canOpenURL(url)) return void (await openURL(url));
   } catch {
     // The same refusal covers a device that claims it can and then cannot.
   }
+  stopWaiting();
   throw new Refusal(`This device can’t ${scheme === 'tel' ? 'place calls' : 'send texts'} to that number.`);
 }
 
