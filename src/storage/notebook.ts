@@ -11,6 +11,7 @@ import * as merge from './merge';
 import * as metBefore from './metBefore';
 import * as notes from './notes';
 import * as people from './people';
+import * as peopleList from './peopleList';
 import * as places from './places';
 import * as preferences from './preferences';
 import * as search from './search';
@@ -24,7 +25,7 @@ type Bound<Operations> = {
 };
 
 const READS = {
-  listPeople: people.listPeople,
+  listPeople: peopleList.listPeople,
   getPerson: people.getPerson,
   getProfile: people.getProfile,
   listPhotoNames: people.listPhotoNames,

@@ -1,19 +1,10 @@
 import { accept, tagLabel } from '@/domain/limits';
-import type {
-  Connect,
-  Detail,
-  GiftIdea,
-  Named,
-  Note,
-  Person,
-  PersonSummary,
-  PlaceChoice,
-} from '@/domain/model';
+import type { Connect, Detail, GiftIdea, Named, Note, Person, PlaceChoice } from '@/domain/model';
 import { personForm, typedBirthday, typedNumber, type PersonForm } from '@/domain/personForm';
 import { uniqueKey } from '@/domain/text';
 import { setInCircle } from './circle';
 import type { Sql } from './database';
-import { PERSON_SUMMARY, touchPerson } from './fragments';
+import { touchPerson } from './fragments';
 import { meetAt, takeOut } from './meetings';
 
 export interface Profile extends Person {
@@ -28,11 +19,6 @@ export interface Profile extends Person {
 }
 
 const NOTE_OPENING = 200;
-
-/** Newest first. */
-export function listPeople(sql: Sql, limit: number): Promise<PersonSummary[]> {
-  return sql.all(`SELECT ${PERSON_SUMMARY} FROM person ORDER BY seq DESC LIMIT ?`, limit);
-}
 
 export async function getPerson(sql: Sql, id: string): Promise<Person | null> {
   const person = await sql.first<Person>(
