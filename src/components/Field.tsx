@@ -1,6 +1,8 @@
 import { useId, useLayoutEffect, useState, type ReactNode, type Ref } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { Platform, StyleSheet, TextInput, View, type TextInputProps, type TextStyle } from 'react-native';
+import { pasteProblem } from '@/domain/pasting';
+import { useTextRoom } from '@/theme/textRoom';
 import { colour, corner, size, space, typeface } from '@/theme/tokens';
 import { Announcement } from './Announcement';
 import { Icon, type IconName } from './Icon';
@@ -13,6 +15,8 @@ export interface FieldProps extends TextInputProps {
   icon?: IconName;
   /** Long text wraps, and Return still submits. */
   wraps?: boolean;
+  /** The label stands inside the field, where height is short. */
+  isCompact?: boolean;
   /** A control at the field's end. */
   accessory?: ReactNode;
   ref?: Ref<TextInput> | undefined;
@@ -21,6 +25,7 @@ export interface FieldProps extends TextInputProps {
 /** Names are kept as typed, and the keyboard must not offer the owner's own. */
 export const AS_TYPED = { autoCorrect: false, spellCheck: false, autoCapitalize: 'words' } as const;
 
+const LABEL_ROOM = 21;
 const isWeb = Platform.OS === 'web';
 
 /**
@@ -45,15 +50,26 @@ function useEcho({ value, onChangeText }: TextInputProps): TextInputProps {
 
 export function Field({
   label,
-  error,
+  error: ruleError,
   icon,
   wraps = false,
+  isCompact = false,
   accessory,
   style,
   ...input
 }: FieldProps): ReactNode {
   const [hasFocus, setHasFocus] = useState(false);
+  const [refusal, setRefusal] = useState<string>();
+  const error = refusal ?? ruleError;
   const errorId = useId();
+  const labelRoom = LABEL_ROOM * useTextRoom().scale;
+  const echo = useEcho(input);
+  function onChangeText(text: string): void {
+    const problem = pasteProblem(input.value ?? '', text);
+    setRefusal(problem);
+    if (!problem) (echo.onChangeText ?? input.onChangeText)?.(text);
+  }
+
   // react-native-web knows neither `submitBehavior` nor Return in a field that wraps.
   const webProps: TextInputProps = {
     ...{ rows: 1, 'aria-invalid': Boolean(error), 'aria-describedby': error ? errorId : undefined },
@@ -67,13 +83,18 @@ export function Field({
   };
   return (
     <View style={styles.field}>
-      {!icon && (
+      {!icon && !isCompact && (
         <Text aria-hidden face="chip" tone="textSoft">
           {label}
         </Text>
       )}
       <View style={[styles.well, icon && styles.finder, hasFocus && styles.focused, !!error && styles.wrong]}>
         {icon && <Icon name={icon} size={18} tone="textQuiet" />}
+        {isCompact && (
+          <Text aria-hidden face="caption" tone="textSoft" style={styles.innerLabel}>
+            {label}
+          </Text>
+        )}
         <TextInput
           aria-label={label}
           autoComplete="off"
@@ -84,7 +105,8 @@ export function Field({
           submitBehavior={input.multiline ? 'newline' : 'submit'}
           {...(isWeb && webProps)}
           {...input}
-          {...useEcho(input)}
+          {...echo}
+          onChangeText={onChangeText}
           onFocus={(event) => {
             setHasFocus(true);
             input.onFocus?.(event);
@@ -93,7 +115,12 @@ export function Field({
             setHasFocus(false);
             input.onBlur?.(event);
           }}
-          style={[styles.input, (wraps || input.multiline) && styles.growing, style]}
+          style={[
+            styles.input,
+            (wraps || input.multiline) && styles.growing,
+            isCompact && { paddingTop: labelRoom, paddingBottom: space.xs },
+            style,
+          ]}
         />
         {accessory && <View style={styles.accessory}>{accessory}</View>}
       </View>
@@ -133,6 +160,7 @@ const styles = StyleSheet.create({
   },
   finder: { backgroundColor: colour.raised, borderColor: colour.line, borderRadius: corner.card },
   focused: { backgroundColor: colour.paper, borderColor: colour.graphite },
+  innerLabel: { position: 'absolute', top: 3, left: 14, pointerEvents: 'none' },
   accessory: { marginRight: -space.md },
   wrong: { borderColor: colour.danger },
   input: {

@@ -1,4 +1,6 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/theme/tokens';
 import { Announcement } from './Announcement';
 import { Button, ButtonRow, type ButtonKind } from './Button';
 import { useAsk, type Question } from './Dialog';
@@ -19,6 +21,9 @@ interface Props {
   onClose(): void;
   isDirty: boolean;
   problem: string | null;
+  news?: string | null;
+  /** Stands before the buttons. */
+  mic?: ReactNode;
   extraButton?: ReactNode;
   children: ReactNode;
 }
@@ -33,15 +38,21 @@ export function FormSheet(props: Props): ReactNode {
   return (
     <Sheet
       title={title}
+      news={props.news ?? null}
       onClose={isDirty ? askToClose : onClose}
       asksToClose={isDirty}
       footer={
         <>
           <Announcement message={props.problem} isError />
-          <ButtonRow>
-            {props.extraButton}
-            <Button label={submitLabel} kind={submitKind} onPress={onSubmit} />
-          </ButtonRow>
+          <View style={styles.actions}>
+            {props.mic}
+            <View style={styles.buttons}>
+              <ButtonRow>
+                {props.extraButton}
+                <Button label={submitLabel} kind={submitKind} onPress={onSubmit} />
+              </ButtonRow>
+            </View>
+          </View>
         </>
       }
     >
@@ -49,3 +60,8 @@ export function FormSheet(props: Props): ReactNode {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm, paddingTop: space.xs },
+  buttons: { flex: 1 },
+});

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
+import { isListening } from '@/domain/dictation';
+import type { Dictation } from '@/state/useDictation';
 import { colour, corner, shadow, size } from '@/theme/tokens';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -17,21 +19,22 @@ function Bar({ level, share }: { level: SharedValue<number>; share: number }): R
   return <Animated.View testID="level-bar" style={[styles.bar, height]} />;
 }
 
-interface Props {
-  isListening: boolean;
-  level: SharedValue<number>;
-  onPress(): void;
-}
-
-export function MicButton({ isListening, level, onPress }: Props): ReactNode {
+/** Draws nothing where there is no on-device dictation. */
+export function MicButton({ dictation, onPress }: { dictation: Dictation; onPress?(): void }): ReactNode {
+  const { state, level, isAvailable, pressMic } = dictation;
+  if (!isAvailable) return null;
+  const isOn = isListening(state);
   return (
     <Touchable
       aria-label="Dictate"
-      isOn={isListening}
-      onPress={onPress}
-      style={[styles.mic, isListening && styles.listening]}
+      isOn={isOn}
+      onPress={() => {
+        onPress?.();
+        void pressMic();
+      }}
+      style={[styles.mic, isOn && styles.listening]}
     >
-      {isListening ? (
+      {isOn ? (
         BARS.map((share) => <Bar key={share} level={level} share={share} />)
       ) : (
         <Icon name="mic-outline" size={24} />
@@ -43,6 +46,7 @@ export function MicButton({ isListening, level, onPress }: Props): ReactNode {
 const styles = StyleSheet.create({
   mic: {
     width: size.button + 4,
+    minHeight: size.button,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 3,

@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring, withTiming } from 'react-native-reanimated';
@@ -24,6 +24,8 @@ export interface SheetProps {
   isRoute?: boolean;
   /** Stays in view above the keyboard. */
   footer?: ReactNode;
+  /** Stands above the children, and is the first to scroll out of view when height is short. */
+  lead?: ReactNode;
   children: ReactNode;
 }
 
@@ -33,12 +35,17 @@ const DISMISS_SPEED = 900;
 const OFF_SCREEN = 700;
 const SETTLE = { duration: 220, dampingRatio: 1 };
 
-function Panel({ title, news, action, onClose, asksToClose, footer, children }: SheetProps): ReactNode {
+function Panel({ title, news, action, onClose, asksToClose, footer, lead, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { isCramped } = useTextRoom();
   const offset = useSharedValue(RISE);
   useEffect(() => offset.set(withSpring(0, SETTLE)), [offset]);
   const position = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+  const scroll = useRef<ScrollView>(null);
+  const leadHeight = useRef(0);
+  const passLead = (): void =>
+    void (leadHeight.current > 0 && scroll.current?.scrollTo({ y: leadHeight.current, animated: false }));
 
   const drag = Gesture.Pan()
     .activeOffsetY(8)
@@ -74,10 +81,24 @@ function Panel({ title, news, action, onClose, asksToClose, footer, children }: 
           </View>
         </GestureDetector>
         <ScrollView
+          ref={scroll}
+          onLayout={passLead}
+          onContentSizeChange={passLead}
           keyboardShouldPersistTaps="always"
           style={styles.scroll}
           contentContainerStyle={styles.body}
         >
+          {lead !== undefined && (
+            <View
+              style={styles.lead}
+              onLayout={({ nativeEvent }) => {
+                leadHeight.current = nativeEvent.layout.height;
+                passLead();
+              }}
+            >
+              {lead}
+            </View>
+          )}
           {children}
         </ScrollView>
         {footer && <View style={styles.footer}>{footer}</View>}
@@ -106,11 +127,12 @@ const styles = StyleSheet.create({
     backgroundColor: colour.sheet,
     boxShadow: shadow.floating,
   },
-  top: { paddingHorizontal: space.margin, paddingTop: 6, paddingBottom: space.xs },
+  top: { paddingHorizontal: space.margin, paddingTop: 6 },
   grip: { alignSelf: 'center', width: 36, height: 4, borderRadius: 2, backgroundColor: colour.line },
   header: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: 52 },
   heading: { flex: 1, minWidth: 0 },
   scroll: { flexGrow: 0 },
-  body: { gap: 10, paddingHorizontal: space.margin, paddingVertical: space.xs },
-  footer: { gap: space.sm, paddingHorizontal: space.margin, paddingTop: space.sm },
+  lead: { marginBottom: -space.sm },
+  body: { gap: space.sm, paddingHorizontal: space.margin, paddingVertical: space.xs },
+  footer: { gap: space.sm, paddingHorizontal: space.margin, paddingTop: space.xs },
 });

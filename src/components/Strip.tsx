@@ -21,5 +21,5 @@ export function Strip({ label, children }: { label: string; children: ReactNode 
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -space.margin },
-  content: { flexGrow: 1, gap: 6, paddingHorizontal: space.margin },
+  content: { flexGrow: 1, alignItems: 'center', gap: 6, paddingHorizontal: space.margin },
 });

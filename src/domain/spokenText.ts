@@ -5,6 +5,9 @@ export interface Selection {
   end: number;
 }
 
+/** A bare cursor is no selection. */
+export const selectedIn = (range: Selection): Selection | null => (range.end > range.start ? range : null);
+
 /** Thai, Lao, Chinese and Japanese, with their punctuation. Korean has spaces. */
 const UNSPACED = /[\u0e00-\u0eff\u2e80-\u9fff\uf900-\ufaff\uff00-\uff9f]/;
 

@@ -59,6 +59,10 @@ export function useDictation(target: Target): Dictation {
   const hints = useRef<string[]>([]);
   const onLastWords = useRef<(() => void) | null>(null);
 
+  // The user can type while the microphone is being asked for.
+  const latestTarget = useRef(target);
+  useEffect(() => void (latestTarget.current = target));
+
   function send(event: DictationEvent): void {
     const step = stepDictation(latest.current, event);
     if (step.state.obstacle !== latest.current.obstacle) obstacle.refresh();
@@ -112,7 +116,7 @@ export function useDictation(target: Target): Dictation {
     ]);
     if (!isOpen.current || isListening(latest.current)) return;
     if (!isAllowed) return send({ type: 'error', code: 'not-allowed', at: Date.now() });
-    target.onBegin();
+    latestTarget.current.onBegin();
     send({ type: 'micPressed' });
   }
 

@@ -9,7 +9,7 @@ import {
 import { accept } from '@/domain/limits';
 import type { CalendarDate, CircleMember, Connect } from '@/domain/model';
 import type { Sql } from './database';
-import { touchPerson } from './fragments';
+import { mustFind, touchPerson } from './fragments';
 
 export function listCircle(sql: Sql): Promise<CircleMember[]> {
   return sql.all(
@@ -53,6 +53,20 @@ export async function logConnect(sql: Sql, personId: string, entry: ConnectEntry
   await sql.run(insert, id, personId, type, occurredOn, stuck, CONNECT_WEIGHTS[type]);
   await deriveLastConnect(sql, personId);
   return id;
+}
+
+export async function editConnect(
+  sql: Sql,
+  personId: string,
+  id: string,
+  entry: ConnectEntry,
+): Promise<void> {
+  const { type, occurredOn, stuck } = accept(connectForm(sql.today), entry);
+  const update =
+    'UPDATE connect SET type = ?, occurredOn = ?, stuck = ?, weight = ? WHERE id = ? AND personId = ? RETURNING 1';
+  await mustFind(sql, 'connect', update, type, occurredOn, stuck, CONNECT_WEIGHTS[type], id, personId);
+  await deriveLastConnect(sql, personId);
+  await touchPerson(sql, personId);
 }
 
 /** Logs a meeting as a visit, for a circle member who has none that day. Gives the new connect's id. */

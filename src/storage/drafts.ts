@@ -1,7 +1,6 @@
 import type { Database, Sql } from './database';
 
-/** What a draft is of, such as `capture`. */
-export type DraftKind = string;
+export type DraftKind = 'capture' | 'form';
 
 /** The last touched first. */
 export async function readDrafts<Content>(sql: Sql, kind: DraftKind): Promise<Content[]> {
@@ -9,6 +8,11 @@ export async function readDrafts<Content>(sql: Sql, kind: DraftKind): Promise<Co
   return (await sql.all<{ content: string }>(query, kind)).map(
     ({ content }) => JSON.parse(content) as Content,
   );
+}
+
+export async function getDraft(sql: Sql, id: string): Promise<object | null> {
+  const row = await sql.first<{ content: string }>('SELECT content FROM draft WHERE id = ?', id);
+  return row && (JSON.parse(row.content) as object);
 }
 
 export async function dropDraft(sql: Sql, id: string): Promise<void> {

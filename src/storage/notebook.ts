@@ -2,7 +2,7 @@ import * as capture from './capture';
 import * as captureDrafts from './captureDrafts';
 import * as circle from './circle';
 import type { Database, Sql } from './database';
-import { createDraftKeeper, type KeepDraft } from './drafts';
+import { createDraftKeeper, getDraft, type KeepDraft } from './drafts';
 import { namesIn } from './footprint';
 import * as gatherings from './gatherings';
 import * as jottings from './jottings';
@@ -32,6 +32,7 @@ const READS = {
   findMetBefore: metBefore.findMetBefore,
   canUndoCapture: capture.canUndoCapture,
   listDrafts: captureDrafts.listDrafts,
+  getDraft,
   getPreset: captureDrafts.getPreset,
   getKnownPerson: captureDrafts.getKnownPerson,
   getVocabulary: captureDrafts.getVocabulary,
@@ -88,6 +89,7 @@ const WRITES = {
   deleteNote: notes.deleteNote,
   setInCircle: circle.setInCircle,
   logConnect: circle.logConnect,
+  editConnect: circle.editConnect,
   deleteConnect: circle.deleteConnect,
   saveCard: preferences.saveCard,
   setReminderSettings: preferences.setReminderSettings,

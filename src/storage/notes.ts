@@ -1,5 +1,6 @@
 import { accept, noteBody } from '@/domain/limits';
 import type { Note } from '@/domain/model';
+import { hasVisibleText } from '@/domain/text';
 import type { Sql } from './database';
 import { touchPerson } from './fragments';
 
@@ -20,9 +21,11 @@ export async function openNote(
   return (await sql.first(stored, id)) ?? sql.first(blank, id, sql.now, personId);
 }
 
+/** A note that has been emptied is no note. */
 export async function saveNote(sql: Sql, personId: string, id: string, typed: string): Promise<void> {
   const body = accept(noteBody, typed);
   await touchPerson(sql, personId);
+  if (!hasVisibleText(body)) return deleteNote(sql, id);
   await sql.run(
     `INSERT INTO note (id, personId, body, createdAt, updatedAt) VALUES (?1, ?2, ?3, ?4, ?4)
      ON CONFLICT (id) DO UPDATE SET body = ?3, updatedAt = ?4`,

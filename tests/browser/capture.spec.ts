@@ -200,7 +200,7 @@ test('Met before? moves no button; tapping it is a repeat meeting, ignoring it a
   const positions = () => Promise.all([app.button('Save').boundingBox(), app.field('Name').boundingBox()]);
   const before = await positions();
   await app.field('Name').fill('sa');
-  await expect(app.row('Met again: Sam')).toContainText(/Plays the cello.*Choir/);
+  await expect(app.row('Met again: Sam')).toContainText(/Choir.*Plays the cello/);
   expect(await positions()).toEqual(before);
 
   await app.row('Met again: Sam').click();

@@ -7,7 +7,7 @@ import { AS_TYPED, Field } from '@/components/Field';
 import { MicButton } from '@/components/MicButton';
 import { goBack } from '@/components/pane';
 import { Sheet } from '@/components/Sheet';
-import { dictationNews, isListening } from '@/domain/dictation';
+import { dictationNews } from '@/domain/dictation';
 import { useTextRoom } from '@/theme/textRoom';
 import { space } from '@/theme/tokens';
 import { FilingChips } from './FilingChips';
@@ -37,7 +37,6 @@ function HeaderAction({ session }: { session: CaptureSession }): ReactNode {
 }
 
 function Buttons({ session }: { session: CaptureSession }): ReactNode {
-  const { dictation } = session;
   const { isCramped } = useTextRoom();
   const addAnother = (
     <Button
@@ -51,16 +50,7 @@ function Buttons({ session }: { session: CaptureSession }): ReactNode {
       <Announcement message={session.problem} isError />
       {isCramped && addAnother}
       <View style={styles.buttons}>
-        {dictation.isAvailable && (
-          <MicButton
-            isListening={isListening(dictation.state)}
-            level={dictation.level}
-            onPress={() => {
-              session.focus();
-              void dictation.pressMic();
-            }}
-          />
-        )}
+        <MicButton dictation={session.dictation} onPress={session.focus} />
         {!isCramped && addAnother}
         <Button
           label="Save"
@@ -82,16 +72,18 @@ export function CaptureSheet({ start }: { start: CaptureStart }): ReactNode {
       news={newsOf(session)}
       onClose={goBack}
       action={<HeaderAction session={session} />}
+      lead={<Mending session={session} />}
       footer={<Buttons session={session} />}
     >
       {/* The sheet grows upward, so what comes and goes stands above the fields and moves nothing. */}
       <StillThere session={session} />
-      <Mending session={session} />
+
       <MetBefore session={session} />
       <Field
         {...AS_TYPED}
         {...session.fieldProps('name')}
         autoFocus
+        isCompact
         label="Name"
         placeholder="Who did you meet?"
         enterKeyHint="next"
@@ -99,6 +91,7 @@ export function CaptureSheet({ start }: { start: CaptureStart }): ReactNode {
       />
       <Field
         {...session.fieldProps('detail')}
+        isCompact
         label="One detail"
         placeholder="Something to remember"
         wraps

@@ -103,7 +103,7 @@ export function Mending({
 }
 
 const styles = StyleSheet.create({
-  words: { flexDirection: 'row', alignItems: 'center' },
+  words: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   prompt: { marginRight: space.sm },
   word: { paddingHorizontal: 6, paddingVertical: space.sm, borderRadius: corner.field, overflow: 'hidden' },
   name: { backgroundColor: colour.lilac },

@@ -14,6 +14,11 @@ import { useTextRoom } from '@/theme/textRoom';
 import { colour, corner, size, space } from '@/theme/tokens';
 import type { CaptureSession } from './useCapture';
 
+const PROMPT_WIDTH = 52;
+const CARD_WIDTH = 200;
+
+const clueOf = ({ detail, metAt }: Acquaintance): string => [metAt, detail].filter(Boolean).join(' · ');
+
 export function MetBefore({ session: { state, mend } }: { session: CaptureSession }): ReactNode {
   const { name, metAgain } = state.draft;
   const notebook = useNotebook();
@@ -40,17 +45,19 @@ export function MetBefore({ session: { state, mend } }: { session: CaptureSessio
   if (typed.trim() === '' || people.length === 0) return null;
 
   // With several, the next one peeks in from the edge.
-  const width =
-    people.length === 1
-      ? room
-      : Math.min(room * 0.85, Math.max(room * (people.length === 2 ? 0.49 : 0.4), 130 * screen.scale));
+  const beside = room - (screen.isCramped ? 0 : PROMPT_WIDTH * screen.scale + space.sm);
+  const width = people.length === 1 ? beside : Math.min(beside * 0.85, CARD_WIDTH * screen.scale);
   const [tone, softTone] = chosen ? (['onGraphite', 'onGraphite'] as const) : (['text', 'textSoft'] as const);
+  const prompt = (
+    <Text face="caption" tone="textSoft" style={!screen.isCramped && { width: PROMPT_WIDTH * screen.scale }}>
+      Met before?
+    </Text>
+  );
   return (
-    <View style={styles.block}>
-      <Text face="label" tone="textSoft">
-        Met before?
-      </Text>
+    <View style={screen.isCramped && styles.block}>
+      {screen.isCramped && prompt}
       <Strip label="Met before?">
+        {!screen.isCramped && prompt}
         {people.map((person) => (
           <Touchable
             key={person.id}
@@ -64,11 +71,11 @@ export function MetBefore({ session: { state, mend } }: { session: CaptureSessio
               <Text face="button" tone={tone} numberOfLines={1}>
                 {person.name}
               </Text>
-              {[person.detail, person.metAt].filter(Boolean).map((line, index) => (
-                <Text key={index} face="caption" tone={softTone} numberOfLines={1}>
-                  {line}
+              {!!clueOf(person) && (
+                <Text face="caption" tone={softTone} numberOfLines={2}>
+                  {clueOf(person)}
                 </Text>
-              ))}
+              )}
             </View>
             {chosen && <Icon name="checkmark" tone="onGraphite" />}
           </Touchable>
@@ -85,7 +92,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.md,
-    paddingVertical: 6,
+    alignSelf: 'stretch',
+    paddingVertical: space.xs,
     borderRadius: corner.field,
     borderWidth: 1,
     borderColor: colour.line,

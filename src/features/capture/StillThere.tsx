@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
-import { Chip, Chips } from '@/components/Chip';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '@/components/Chip';
 import { Text } from '@/components/Text';
 import { filingOf } from '@/domain/draft';
 import { isLingering } from '@/domain/gatherings';
@@ -21,8 +22,8 @@ export function StillThere({ session: { state, file, focus } }: { session: Captu
       file({ type: 'presetChanged', preset: state.preset.filter(({ kind }) => kind !== 'gathering') });
     });
   return (
-    <Chips>
-      <Text face="button" style={{ flexGrow: 1, flexShrink: 1 }}>
+    <View style={styles.question}>
+      <Text face="button" style={styles.words}>
         Still at {gathering.name}?
       </Text>
       <Chip
@@ -34,6 +35,11 @@ export function StillThere({ session: { state, file, focus } }: { session: Captu
       />
       <Chip label="No, end it" onPress={end} />
       {ending.sheet}
-    </Chips>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  question: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  words: { flexGrow: 1, flexBasis: 120 },
+});

@@ -7,6 +7,7 @@ import { readCaptureLink, type CaptureLink } from '@/domain/captureLink';
 import { needsReading } from '@/domain/captureOffers';
 import type { Field, Reader, Target } from '@/domain/draftSpeech';
 import { captureForm, LIMITS, problemWith } from '@/domain/limits';
+import { selectedIn } from '@/domain/spokenText';
 import { tidyLine } from '@/domain/text';
 import { useDictation, type Dictation } from '@/state/useDictation';
 import { useCaptureState, type CaptureStart } from './useCaptureState';
@@ -97,7 +98,7 @@ export function useCapture(
       },
       onSelectionChange({ nativeEvent: { selection } }) {
         if (target.current.field === field) {
-          target.current = { field, selection: selection.end > selection.start ? selection : null };
+          target.current = { field, selection: selectedIn(selection) };
         }
       },
     };

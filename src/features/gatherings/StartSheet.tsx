@@ -7,6 +7,7 @@ import { countPeople, listNames } from '@/domain/text';
 import { practise, useEnding } from '@/entities/gatherings/useEnding';
 import { useNotebook } from '@/state/NotebookProvider';
 import { useShowToast } from '@/state/toasts';
+import { useKeptForm } from '@/state/useKeptForm';
 import { useLive } from '@/state/useLive';
 import { useSubmit } from '@/state/useSubmit';
 import { GatheringFields, useGatheringForm, type GatheringForm } from './GatheringFields';
@@ -18,10 +19,12 @@ export function StartSheet({ onClose }: { onClose(): void }): ReactNode {
   const ender = useEnding();
   const early = useLive('listEarlyArrivals').data ?? [];
   const [includesEarly, setIncludesEarly] = useState(false);
-  const { control, handleSubmit, formState } = useGatheringForm({ name: '', place: null });
+  const form = useGatheringForm({ name: '', place: null });
+  const { control, handleSubmit, formState } = form;
+  const { news, close } = useKeptForm(form, 'new gathering', onClose);
   const { submit, problem } = useSubmit();
 
-  async function start(form: GatheringForm): Promise<void> {
+  async function start(fields: GatheringForm): Promise<void> {
     const active = await notebook.getActiveGathering();
     const body = 'Only one gathering can be active at a time.';
     if (active && !(await ask({ title: `End ${active.name} first?`, body, yes: 'End it and start' }))) return;
@@ -29,23 +32,24 @@ export function StartSheet({ onClose }: { onClose(): void }): ReactNode {
     if (active && !ending) return;
 
     await notebook.startGathering({
-      ...form,
+      ...fields,
       ending,
       guestIds: includesEarly ? early.map(({ id }) => id) : [],
     });
-    onClose();
+    close();
     if (!active || active.peopleCount < MIN_PLAYERS) return;
     const action = { label: 'Practise names', onPress: () => practise(active.id) };
     showToast({ message: `${active.name} has ended`, action });
   }
-  const onSubmit = handleSubmit((form) => submit(() => start(form)));
+  const onSubmit = handleSubmit((fields) => submit(() => start(fields)));
 
   return (
     <FormSheet
       title="New gathering"
       submitLabel="Start"
       onSubmit={onSubmit}
-      onClose={onClose}
+      onClose={close}
+      news={news}
       isDirty={formState.isDirty}
       problem={problem}
     >

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { Announcement } from '@/components/Announcement';
 import { Button, RoundButton } from '@/components/Button';
 import { Card } from '@/components/Card';
@@ -10,7 +10,10 @@ import { Found, Page } from '@/components/Page';
 import { goBack } from '@/components/pane';
 import { Text } from '@/components/Text';
 import { useDeletion } from '@/components/useDeletion';
+import { useDictatedText } from '@/components/useDictatedText';
 import { showDate } from '@/domain/calendar';
+import { LIMITS } from '@/domain/limits';
+import { fitChange } from '@/domain/pasting';
 import { useNotebook } from '@/state/NotebookProvider';
 import { useAutosave } from '@/state/useAutosave';
 import { useLive } from '@/state/useLive';
@@ -19,6 +22,9 @@ import { colour, typeface } from '@/theme/tokens';
 
 /** Text that could not be saved when its page closed, on its way back to that page. */
 const stranded = new Map<string, string>();
+
+const tellOfCut = (count: number): string =>
+  `A note holds ${LIMITS.note.toLocaleString('en')} characters, so the last ${count.toLocaleString('en')} of those you added ${count === 1 ? 'was' : 'were'} left out.`;
 
 function NoteEditor({ note }: { note: OwnedNote }): ReactNode {
   const { id, personId } = note;
@@ -49,6 +55,14 @@ function NoteEditor({ note }: { note: OwnedNote }): ReactNode {
   );
   useEffect(() => void follow(note.body), [note.body]);
 
+  const [cut, setCut] = useState<string | null>(null);
+  const dictated = useDictatedText(body, (changed) => {
+    const { text, leftOut } = fitChange(body, changed, LIMITS.note);
+    setCut(leftOut > 0 ? tellOfCut(leftOut) : null);
+    setBody(text);
+    autosave.change(text);
+  });
+
   const remove = (): Promise<void> =>
     confirmDeletion('Delete this note?', 'This can’t be undone.', async () => {
       autosave.abandon();
@@ -63,12 +77,18 @@ function NoteEditor({ note }: { note: OwnedNote }): ReactNode {
         title={note.personName}
         action={<RoundButton label="Delete note" icon="trash-outline" onPress={remove} />}
       />
-      <Announcement message={autosave.problem} isError />
+      <Announcement message={autosave.problem ?? cut} isError />
       {autosave.problem && <Button label="Retry" onPress={autosave.flush} />}
       <Card style={styles.paper}>
-        <Text face="caption" tone="textSoft">
-          Created {showDate(note.createdAt)}
-        </Text>
+        <View style={styles.top}>
+          <View style={styles.date}>
+            <Text face="caption" tone="textSoft">
+              Created {showDate(note.createdAt)}
+            </Text>
+            <Announcement message={dictated.news} />
+          </View>
+          {dictated.mic}
+        </View>
         <TextInput
           ref={input}
           aria-label="Note"
@@ -76,11 +96,7 @@ function NoteEditor({ note }: { note: OwnedNote }): ReactNode {
           autoFocus={note.body === ''}
           placeholder="It saves as you write."
           placeholderTextColor={colour.textQuiet}
-          value={body}
-          onChangeText={(text) => {
-            setBody(text);
-            autosave.change(text);
-          }}
+          {...dictated.inputProps}
           style={styles.input}
         />
       </Card>
@@ -90,7 +106,10 @@ function NoteEditor({ note }: { note: OwnedNote }): ReactNode {
 
 export function NoteScreen(): ReactNode {
   const { id, personId } = useLocalSearchParams();
-  const live = useLive('openNote', String(id), String(personId));
+  // An emptied note is deleted, and its page stays open for the same person.
+  const [ownerId, setOwnerId] = useState(String(personId));
+  const live = useLive('openNote', String(id), ownerId);
+  if (live.data && live.data.personId !== ownerId) setOwnerId(live.data.personId);
   return (
     <Found live={live} what="note">
       {(note) => <NoteEditor key={note.id} note={note} />}
@@ -99,6 +118,8 @@ export function NoteScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  top: { flexDirection: 'row', alignItems: 'center' },
+  date: { flex: 1 },
   paper: { flex: 1, minHeight: 160, backgroundColor: colour.raised },
   input: { ...typeface.input, flex: 1, color: colour.text, textAlignVertical: 'top' },
 });
