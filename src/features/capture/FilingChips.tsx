@@ -71,6 +71,7 @@ export function FilingChips({ session }: { session: CaptureSession }): ReactNode
         />
       ))}
       {filing.day !== today && day}
+      {found.map(offer)}
       <ScrollView
         horizontal
         role="group"
@@ -80,7 +81,6 @@ export function FilingChips({ session }: { session: CaptureSession }): ReactNode
         style={styles.offers}
         contentContainerStyle={styles.offersContent}
       >
-        {found.map(offer)}
         <ChoosePlace
           label="Place"
           onOpen={session.dictation.release}
