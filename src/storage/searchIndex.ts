@@ -30,6 +30,9 @@ const STALE = [
 /** The table in which triggers note what `refreshDerivedText` has to work out again. */
 export const STALE_TEXT = 'staleText';
 
+/** Tables that hold only what can be worked out from the others. They are emptied together or not at all. */
+export const DERIVED_TABLES = ['personSearch', 'noteSearch'];
+
 /** Ends every transaction that can have changed searchable text. */
 export async function refreshDerivedText(sql: Sql): Promise<void> {
   const stale = await sql.all<Stale>(STALE);
