@@ -55,7 +55,7 @@ function ordinaryWordContinues(tokens: Token[], index: number, length: number): 
   const { key: heard, endsPhrase } = tokenAt(tokens, index);
   const key = withoutClitic(heard);
   const next = tokenAt(tokens, index + 1);
-  if (length > 2 || !isOrdinary(key)) return false;
+  if (length > 2 || !isOrdinary(key) || key.includes('-')) return false;
   if (isGrammar(key) || isRole(key) || TRAITS.has(key) || isModifier(key) || IRREGULAR_PASTS.has(key))
     return false;
   if (isVerb(key)) return length === 1 && /^(?:is|was|has)$/.test(next.key);

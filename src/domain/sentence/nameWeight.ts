@@ -2,7 +2,7 @@
 import { cueBefore, CUES } from './cues';
 import { DETERMINERS, PREPOSITIONS, SUBJECTS } from './grammarWords';
 import { isEverydayWord } from './lexicon';
-import { ANYONE, NAME_WORDS, NAMED_THINGS, TOPICS } from './peopleWords';
+import { ANYONE, NAME_WORDS, NAMED_THINGS, TOPICS, TRAITS } from './peopleWords';
 import type { Reading } from './reading';
 import { isPossessive, tokenAt, withoutClitic, type Span, type Token } from './tokens';
 import { isGrammar, isModifier, isRole, isVerb, looksLikeName, startsPredicate } from './wordKinds';
@@ -22,7 +22,7 @@ export const WEIGHT = {
 
 const SOUNDS_LIKE_A_JOB = /^.{4,}(?:er|or|man|ant|ian)$/;
 const OPENS_PLACE_NAME = /^(?:new|north|south|east|west)$/;
-const PLACING = /^(?:at|in|from|of|for|on|near|the|new|north|south|east|west)$/;
+const PLACING = /^(?:at|in|from|of|on|near|the|new|north|south|east|west)$/;
 const HE_OR_SHE = /^(?:s?he(?:'s)?|they(?:'re)?)$/;
 
 /** "Shared a cab" and "I really liked" tell of the user's own day. */
@@ -81,7 +81,10 @@ function weighUnannounced({ tokens, mentions }: Reading, name: Span): number {
   }
   const standsApart =
     isClosed(tokens, name) || isGrammar(next) || isPossessive(next) || startsPredicate(tokens, to);
-  if ([CUES.thisIs, CUES.copula].some((cue) => cueBefore(cue, tokens, from) > 0)) {
+  if (
+    previous.key === "one's" ||
+    [CUES.thisIs, CUES.copula].some((cue) => cueBefore(cue, tokens, from) > 0)
+  ) {
     return standsApart ? WEIGHT.equated : WEIGHT.none;
   }
   if (previous.endsPhrase || mentions.some((mention) => mention.to === from)) {
@@ -89,8 +92,9 @@ function weighUnannounced({ tokens, mentions }: Reading, name: Span): number {
   }
   // "Spent the evening with Theo, he restores pianos".
   const isCompany = /^(?:with|against)$/.test(previous.key) && isToldByUser(tokens);
-  const isReferredTo =
-    HE_OR_SHE.test(next) && (/^(?:with|to|about)$/.test(previous.key) || isToldByUser(tokens));
+  const isReferredTo = isToldByUser(tokens)
+    ? tokens.slice(to, to + 5).some(({ key }) => HE_OR_SHE.test(key))
+    : HE_OR_SHE.test(next) && /^(?:with|to|about|for)$/.test(previous.key);
   if (isObject(tokens, name))
     return isCompany || (isReferredTo && !PLACING.test(previous.key)) ? WEIGHT.guess : WEIGHT.none;
   const isVague = !first.isCapital && NAME_WORDS.has(first.key) && isEverydayWord(first.key);
@@ -98,7 +102,7 @@ function weighUnannounced({ tokens, mentions }: Reading, name: Span): number {
   const isSurname = from === 1 && to === tokens.length;
   const isSure =
     HE_OR_SHE.test(next) ||
-    ((standsApart || to > from + 1 || next.endsWith('ing')) && !isVague && !isSurname);
+    ((standsApart || to > from + 1 || next.endsWith('ing') || TRAITS.has(next)) && !isVague && !isSurname);
   return isSure ? WEIGHT.loose : WEIGHT.none;
 }
 

@@ -75,6 +75,8 @@ export const NAME_WORDS = setOf(`
   peter pierce pip poppy prince princess ray reed rich river rob robin rod roman rose rosemary ruby rusty saga
   sage sally sandy scarlet shams sheikh sherry sierra sky sue sultan summer sunny victor violet viola wade warren will
   willow wren
+  abbey blessing brandy bunny candy charity constance derrick destiny dolly felicity jasmine jean kitty paddy
+  patience precious prudence raven serenity spike trinity valentine woody
   archer arias baker ball banks barber bell berry best binder bird bishop black bond bonnet booth bravo brewer
   bridges brooks brown burns bush butler carpenter cook cooper cox crane cross day drake evens fields finch fisher
   ford foster fowler fox frost fuller gates gentile gold gray green grey grove hale hall hardy hart hill hood
