@@ -13,6 +13,15 @@ module.exports = {
     userInterfaceStyle: 'light',
     config: { usesNonExemptEncryption: false },
     infoPlist: { LSApplicationQueriesSchemes: ['tel', 'sms'] },
+    privacyManifests: {
+      // The app hands the widget its face through the App Group's UserDefaults.
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryUserDefaults',
+          NSPrivacyAccessedAPITypeReasons: ['1C8F.1'],
+        },
+      ],
+    },
   },
   android: {
     package: appId,
@@ -26,6 +35,9 @@ module.exports = {
     './plugins/withPrivacy',
     './plugins/withWaysIn',
     './plugins/withDialling',
+    './plugins/withWidgetUpkeep',
+    // iOS 27 stops an app at launch unless it uses scenes.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-router', { sitemap: false }],
     'expo-sqlite',
     ['expo-notifications', { icon: './assets/icon-notification.png', color: '#2E2A37' }],

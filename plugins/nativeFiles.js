@@ -48,4 +48,4 @@ function withAndroidFile(config, name, folder) {
   ]);
 }
 
-module.exports = { withAndroidFile, withSwiftFile };
+module.exports = { template, withAndroidFile, withSwiftFile };

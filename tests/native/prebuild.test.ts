@@ -74,6 +74,12 @@ describe('Android', () => {
     expect(read(`${MAIN}/AndroidManifest.xml`)).toContain(text);
   });
 
+  test('the widget library, which brings Glance and its permissions, is not linked', () => {
+    expect(read('android/settings.gradle')).toMatch(
+      /exclude = \['expo-widgets'\]\s+expoAutolinking\.useExpoModules/,
+    );
+  });
+
   test('the tile and the App Action open Quick Capture', () => {
     expect(read(TILE)).toMatch(/^package app\.friendshipnotebook\n[^]*"friendshipnotebook:\/\/capture"/);
     expect(read(`${MAIN}/res/xml/shortcuts.xml`)).toContain('friendshipnotebook://capture{?text');
@@ -110,6 +116,24 @@ describe('iOS', () => {
     expect(appSources).toContain('BackupExclusion.swift');
     expect(read(`${APP}/AppDelegate.swift`)).toMatch(/Bool \{\s+excludeNotebookFromBackup\(\)/);
     expect(read(`${APP}/AddPersonIntent.swift`)).toContain('friendshipnotebook://capture?text=');
+  });
+
+  test('the app starts from a scene, and still takes links', () => {
+    expect(read(`${APP}/Info.plist`)).toMatch(
+      /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/,
+    );
+    expect(read(`${APP}/Info.plist`)).toContain('<string>friendshipnotebook</string>');
+    expect(read(`${APP}/AppDelegate.swift`)).toContain('ExpoReactNativeFactoryProvider');
+    expect(read(`${APP}/AppDelegate.swift`)).not.toContain('startReactNative');
+  });
+
+  test('the app and the widget each declare their shared UserDefaults', () => {
+    for (const bundle of [APP, 'ios/ExpoWidgetsTarget']) {
+      expect(read(`${bundle}/PrivacyInfo.xcprivacy`)).toMatch(/CategoryUserDefaults[^]*1C8F\.1/);
+    }
+    const phases = read(`${APP}.xcodeproj/project.pbxproj`).match(/isa = PBXResourcesBuildPhase[^}]+/g);
+    const manifests = phases.map((phase) => phase.match(/(\w+) \/\* PrivacyInfo\.xcprivacy/)?.[1]);
+    expect(new Set(manifests.filter(Boolean)).size).toBe(2);
   });
 
   test('the widget is for the lock screen', () => {

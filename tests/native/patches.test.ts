@@ -16,3 +16,8 @@ test('Android writes no transcript to the system log', () => {
   const kotlin = source('android/src/main/java/expo/modules/speechrecognition/ExpoSpeechService.kt');
   expect(kotlin.match(/\bLog\.\w\(.*/g)).toEqual([expect.stringContaining('Found service for package')]);
 });
+
+test('iOS keeps the icon shortcut that a scene hands over before JavaScript listens', () => {
+  const swift = readFileSync('node_modules/expo-quick-actions/ios/AppDelegate.swift', 'utf8');
+  expect(swift).toMatch(/performActionFor shortcutItem[^}]+initialAction = shortcutItem/);
+});
