@@ -26,20 +26,24 @@ async function createChannel(): Promise<void> {
 
 export const notifications: Notifications = {
   async access() {
-    const { granted, canAskAgain } = await System.getPermissionsAsync();
-    return granted ? 'granted' : canAskAgain ? 'askable' : 'denied';
+    const { status, granted, canAskAgain } = await System.getPermissionsAsync();
+    // Android can hold the permission with notifications switched off, and only `status` tells.
+    if (granted) return status === System.PermissionStatus.GRANTED ? 'granted' : 'denied';
+    return canAskAgain ? 'askable' : 'denied';
   },
   async ask() {
     await createChannel();
     await System.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
   },
-  async schedule(reminders) {
-    const wanted = new Set(reminders.map(({ id }) => id));
+  async schedule(reminders, underWay) {
+    const wanted = new Set([...reminders.map(({ id }) => id), ...underWay]);
     for (const { identifier } of await System.getAllScheduledNotificationsAsync()) {
       if (!wanted.has(identifier)) await System.cancelScheduledNotificationAsync(identifier);
     }
     if (reminders.length > 0) await createChannel();
     for (const { id, at, title, body, personId } of reminders) {
+      // The hour can strike during planning. iOS would then throw, and Android drop the pending one.
+      if (Date.parse(at) <= Date.now()) continue;
       await System.scheduleNotificationAsync({
         identifier: id,
         content: { title, body, data: personId === null ? {} : { personId } },

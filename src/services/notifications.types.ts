@@ -6,8 +6,8 @@ export type NotificationAccess = 'granted' | 'askable' | 'denied' | 'unsupported
 export interface Notifications {
   access(): Promise<NotificationAccess>;
   ask(): Promise<void>;
-  /** Makes exactly these pending. */
-  schedule(reminders: Reminder[]): Promise<void>;
+  /** Makes exactly these pending, but leaves alone any that is `underWay`. */
+  schedule(reminders: Reminder[], underWay: string[]): Promise<void>;
   /** Removes the pending and the delivered. */
   clear(): Promise<void>;
   /** Reports each tapped reminder once, the one that launched the app too. */

@@ -19,6 +19,18 @@ let language: string | undefined;
 let refused: SpeechObstacle | null = null;
 let wasDenied = false;
 
+/** The library takes iOS's audio session and never gives it back, which leaves the user's music stopped. */
+function releaseAudio(): void {
+  try {
+    recogniser?.setAudioSessionActiveIOS(false, { notifyOthersOnDeactivation: true });
+  } catch {
+    // A phone call has the session, or a new run, whose own end releases it.
+  }
+}
+
+// Not in `listen`: a sheet that closes has stopped listening before its run ends.
+if (Platform.OS === 'ios') recogniser?.addListener('end', releaseAudio);
+
 async function findObstacle(): Promise<SpeechObstacle | null> {
   const isAndroid = Platform.OS === 'android';
   if (!recogniser || (isAndroid && Number(Platform.Version) < FIRST_ON_DEVICE_ANDROID)) return 'device';

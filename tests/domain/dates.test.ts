@@ -18,7 +18,13 @@ const member = (name, fields) => ({
   ...born(null, null),
   ...fields,
 });
-const plan = (members, now, hour = 9, previous?) => planReminders(members, new Date(now), hour, previous);
+const plan = (members, now, choices?, previous?) =>
+  planReminders(
+    members,
+    new Date(now),
+    { hour: 9, wantsDue: true, wantsBirthdays: true, ...choices },
+    previous,
+  );
 const birthdayDays = ({ reminders }) =>
   reminders.filter(({ personId }) => personId).map(({ at }) => dayOf(at));
 
@@ -118,13 +124,14 @@ describe('the reminder plan', () => {
     expect(new Set(named.flat()).size).toBe(7);
   });
 
-  test('keeps to 60, with the nearest birthdays and a week of due reminders', () => {
+  test('keeps to 60, with the nearest birthdays and due reminders for over a year', () => {
     const members = Array.from({ length: 48 }, (_, index) =>
       member(`M${index}`, born(10 + (index % 4), 1 + (index >> 2))),
     );
     const planned = plan(members, '2027-01-08T08:00');
     expect(planned.reminders).toHaveLength(60);
-    expect(birthdayDays(planned)).toHaveLength(53);
+    expect(birthdayDays(planned)).toHaveLength(45);
+    expect(dayOf(planned.reminders.at(-1).at)).toBe('2028-02-02');
     expect(birthdayDays(planned).slice(0, 4)).toEqual([
       '2027-01-10',
       '2027-01-11',
@@ -133,11 +140,28 @@ describe('the reminder plan', () => {
     ]);
   });
 
+  test.each([
+    [{ wantsDue: false }, ['Birthday']],
+    [{ wantsBirthdays: false }, ['Your circle']],
+    [{ wantsDue: false, wantsBirthdays: false }, []],
+  ])('with %j holds only %j', (choices, titles) => {
+    const { reminders } = plan([member('Ana', born(3, 2))], '2027-02-01T08:00', choices);
+    expect([...new Set(reminders.map(({ title }) => title))]).toEqual(titles);
+  });
+
+  test('leaves today’s under way after its hour, while it is still wanted', () => {
+    const members = [member('Ana', born(1, 2))];
+    const { timetable } = plan(members, '2027-02-01T08:00');
+    const underWay = (choices?) => plan(members, '2027-02-01T09:05', choices, timetable).underWay;
+    expect(underWay()).toEqual(['due-2027-02-01', 'birthday-Ana-2027-02-01']);
+    expect(underWay({ wantsDue: false })).toEqual(['birthday-Ana-2027-02-01']);
+  });
+
   test('does not send today’s again when the hour moves later', () => {
     const members = [member('Ana')];
     let { timetable } = plan(members, '2027-02-01T08:00');
     for (const hour of [18, 19]) {
-      const later = plan(members, '2027-02-01T12:00', hour, timetable);
+      const later = plan(members, '2027-02-01T12:00', { hour }, timetable);
       expect(later.reminders[0].id).toBe('due-2027-02-02');
       timetable = later.timetable;
     }

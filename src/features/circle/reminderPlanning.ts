@@ -21,14 +21,20 @@ export function createReminderPlanner(notebook: Notebook, onAsked: () => void): 
       }
 
       const isAllowed = (await notifications.access()) === 'granted';
-      const { hour } = await notebook.getReminderSettings();
+      const choices = await notebook.getReminderSettings();
       const now = new Date();
       // Most writes, a capture among them, change none of this.
-      const inputs = JSON.stringify([isAllowed, hour, now.toDateString(), now.getTimezoneOffset(), members]);
+      const inputs = JSON.stringify([
+        isAllowed,
+        choices,
+        now.toDateString(),
+        now.getTimezoneOffset(),
+        members,
+      ]);
       if (inputs === lastInputs) return;
 
-      const plan = planReminders(isAllowed ? members : [], now, hour, await notebook.getTimetable());
-      await notifications.schedule(plan.reminders);
+      const plan = planReminders(isAllowed ? members : [], now, choices, await notebook.getTimetable());
+      await notifications.schedule(plan.reminders, plan.underWay);
       await notebook.keepTimetable(plan.timetable);
       lastInputs = inputs;
     });
