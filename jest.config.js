@@ -3,6 +3,24 @@ const shared = {
   modulePathIgnorePatterns: ['<rootDir>/(build|dist)/'],
 };
 
+/** The app as one platform runs it, over the fakes in `tests/phone/fakes`. */
+const phone = (platform, ...moreTests) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/tests/phone/*.test.{ts,tsx}', ...moreTests],
+  moduleNameMapper: {
+    ...shared.moduleNameMapper,
+    '^react-native-worklets$': 'react-native-worklets/lib/module/mock',
+    // The source, as Metro takes it: worklets are not found in the compiled copy.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+  },
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/tests/phone/setup.ts'],
+});
+
 module.exports = {
   testTimeout: 120_000,
   projects: [
@@ -10,21 +28,9 @@ module.exports = {
       ...shared,
       displayName: 'rules',
       testMatch: ['<rootDir>/tests/{domain,storage,native}/*.test.ts'],
+      testPathIgnorePatterns: ['\\.phone\\.test\\.ts$'],
     },
-    {
-      ...shared,
-      displayName: 'phone',
-      preset: 'jest-expo/ios',
-      testMatch: ['<rootDir>/tests/{services,screens}/*.test.{ts,tsx}'],
-      moduleNameMapper: {
-        ...shared.moduleNameMapper,
-        '^react-native-worklets$': 'react-native-worklets/lib/module/mock',
-        // The source, as Metro takes it: worklets are not found in the compiled copy.
-        '^react-native-gesture-handler/ReanimatedSwipeable$':
-          'react-native-gesture-handler/src/components/ReanimatedSwipeable',
-        '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
-      },
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
-    },
+    phone('ios', '<rootDir>/tests/storage/*.phone.test.ts'),
+    phone('android'),
   ],
 };

@@ -1,0 +1,65 @@
+import { deliverNotifications, isAndroid, links, notificationCentre } from './device';
+import {
+  edit,
+  heading,
+  isCaptureOpen,
+  launchWithOverdueFriend,
+  letRemindersSettle,
+  logConnect,
+  meet,
+  row,
+} from './errands';
+import { choose, launch, openTab, press, relaunch, screen, type } from './harness';
+
+const TOMORROW = 'due-2027-03-11';
+const pending = () => [...notificationCentre.pending.keys()];
+
+test('a reminder that the system is late with survives planning, unless the friend is no longer due', async () => {
+  await launchWithOverdueFriend('Ana');
+  jest.setSystemTime(new Date('2027-03-11T09:05:00'));
+  await relaunch();
+  await relaunch();
+  expect(pending()).toContain(TOMORROW);
+  await press(row('Ana'));
+  await logConnect('Call');
+  await letRemindersSettle();
+  expect(pending()).not.toContain(TOMORROW);
+});
+
+test('an app left unopened still reminds a year later', async () => {
+  await launchWithOverdueFriend('Ana');
+  jest.setSystemTime(new Date('2028-03-10T14:20:00'));
+  deliverNotifications();
+  expect([...notificationCentre.pending.values()][0].content.body).toMatch(/Ana/);
+});
+
+test('a birthday notice that launches the app opens that person, and only once', async () => {
+  await launch();
+  await meet('Ana');
+  await press('Add to circle');
+  await edit(async () => {
+    await type('Day', '14');
+    await choose('May');
+  });
+  await letRemindersSettle();
+  const reminder = [...notificationCentre.pending.values()].find(
+    ({ content }) => content.title === 'Birthday',
+  );
+  await relaunch({ reminder });
+  expect(heading('Ana')).toBeOnTheScreen();
+  expect(isCaptureOpen()).toBe(false);
+  await relaunch();
+  expect(heading('People')).toBeOnTheScreen();
+});
+
+test('with notifications off, nothing is pending and Circle leads to the system’s settings', async () => {
+  if (isAndroid) notificationCentre.isSwitchedOff = true;
+  else notificationCentre.permission.answer = 'denied';
+  await launchWithOverdueFriend('Ana');
+  expect(pending()).toEqual([]);
+  await openTab('Circle');
+  expect(screen.getByText(/no reminders will come/)).toBeOnTheScreen();
+  await press('Settings');
+  await press(row('Notifications'));
+  expect(links.opened).toEqual(['settings']);
+});
