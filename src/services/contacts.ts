@@ -1,7 +1,7 @@
 import { Contact, ContactField, requestPermissionsAsync } from 'expo-contacts';
-import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
 import type { Contacts } from './contacts.types';
+import { deviceRegion } from './region';
 
 const mobile = (number: string): { label: string; number: string } => ({ label: 'mobile', number });
 
@@ -13,7 +13,7 @@ export const contacts: Contacts = {
     return !granted ? 'denied' : accessPrivileges === 'limited' ? 'limited' : 'all';
   },
   offerToShareMore: async () => void (await Contact.presentAccessPicker()),
-  region: () => getLocales()[0].regionCode,
+  region: deviceRegion,
   async list() {
     const all = await Contact.getAllDetails([ContactField.FULL_NAME, ContactField.PHONES] as const);
     return all.map(({ id, fullName, phones }) => ({

@@ -72,8 +72,8 @@ describe('dictation', () => {
 });
 
 describe('ways in', () => {
-  const DETAIL = 'Works in R&D, 100% C++ #1 %41';
-  const SPOKEN_LINK = `friendshipnotebook://capture?text=${encodeURIComponent(`Ravi, ${DETAIL}`)}`;
+  const DETAIL = 'She works in R&D, 100% C++ #1 %41';
+  const SPOKEN_LINK = `friendshipnotebook://capture?text=${encodeURIComponent(`I met Ravi. ${DETAIL}`)}`;
 
   test('the assistant’s link fills the sheet from a cold start, and closing lands on People', async () => {
     await launch({ link: SPOKEN_LINK });

@@ -33,6 +33,17 @@ test('an app left unopened still reminds a year later', async () => {
   expect([...notificationCentre.pending.values()][0].content.body).toMatch(/Ana/);
 });
 
+test('the switch in Settings stops due reminders, and stays off after a relaunch', async () => {
+  await launchWithOverdueFriend('Ana');
+  await press('Settings');
+  await press(row('Due reminders'), { role: 'switch' });
+  await letRemindersSettle();
+  expect(pending()).toEqual([]);
+  await relaunch({ link: 'friendshipnotebook://settings' });
+  expect(screen.getByRole('switch', { name: row('Due reminders') })).not.toBeChecked();
+  expect(screen.getByRole('switch', { name: row('Birthday notices') })).toBeChecked();
+});
+
 test('a birthday notice that launches the app opens that person, and only once', async () => {
   await launch();
   await meet('Ana');

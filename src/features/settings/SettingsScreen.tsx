@@ -9,6 +9,7 @@ import { Section } from '@/components/Section';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import type { SpeechObstacle } from '@/domain/dictation';
+import type { ReminderChoices } from '@/domain/reminders';
 import { openSystemSettings } from '@/services/otherApps';
 import { useNotebook } from '@/state/NotebookProvider';
 import { useAttempt } from '@/state/toasts';
@@ -17,6 +18,7 @@ import { useNotificationAccess } from '@/state/useNotificationAccess';
 import { useSpeechObstacle } from '@/state/useSpeechObstacle';
 import { useSubmit } from '@/state/useSubmit';
 import { DataSection } from './DataSection';
+import { SwitchRow } from './SwitchRow';
 
 const showHour = (hour: number): string => `${String(hour).padStart(2, '0')}:00`;
 const HOURS = Array.from({ length: 24 }, (_, value) => ({ value, label: showHour(value) }));
@@ -47,12 +49,47 @@ function HourSheet({ hour, onClose }: { hour: number; onClose(): void }): ReactN
   );
 }
 
+function ReminderSection(): ReactNode {
+  const notebook = useNotebook();
+  const attempt = useAttempt();
+  const choices = useLive('getReminderSettings').data;
+  const [isChoosingHour, setIsChoosingHour] = useState(false);
+  if (!choices) return null;
+  const change = (changed: Partial<ReminderChoices>): void =>
+    void attempt(() => notebook.setReminderSettings(changed));
+  return (
+    <Section label="Reminders">
+      <RowGroup>
+        <SwitchRow
+          icon="heart-outline"
+          title="Due reminders"
+          subtitle="When it has been a while"
+          isOn={choices.wantsDue}
+          onChange={(wantsDue) => change({ wantsDue })}
+        />
+        <SwitchRow
+          icon="gift-outline"
+          title="Birthday notices"
+          subtitle="A week ahead and on the day"
+          isOn={choices.wantsBirthdays}
+          onChange={(wantsBirthdays) => change({ wantsBirthdays })}
+        />
+        <Row
+          icon="time-outline"
+          title="Reminder time"
+          subtitle={showHour(choices.hour)}
+          onPress={() => setIsChoosingHour(true)}
+        />
+      </RowGroup>
+      {isChoosingHour && <HourSheet hour={choices.hour} onClose={() => setIsChoosingHour(false)} />}
+    </Section>
+  );
+}
+
 export function SettingsScreen(): ReactNode {
   const attempt = useAttempt();
-  const hour = useLive('getReminderSettings').data?.hour;
   const access = useNotificationAccess();
   const obstacle = useSpeechObstacle().status;
-  const [isChoosingHour, setIsChoosingHour] = useState(false);
   return (
     <Page>
       <InnerHeader label="Your notebook" title="Settings" />
@@ -64,14 +101,9 @@ export function SettingsScreen(): ReactNode {
           onPress={() => router.push('/card')}
         />
       </RowGroup>
+      <ReminderSection />
       <Section label="This device">
         <RowGroup>
-          <Row
-            icon="time-outline"
-            title="Reminder time"
-            subtitle={hour === undefined ? null : showHour(hour)}
-            onPress={() => setIsChoosingHour(true)}
-          />
           <Row
             icon="notifications-outline"
             title="Notifications"
@@ -92,9 +124,6 @@ export function SettingsScreen(): ReactNode {
       <Text face="caption" tone="textSoft" centred>
         No account, no server, no tracking.
       </Text>
-      {isChoosingHour && hour !== undefined && (
-        <HourSheet hour={hour} onClose={() => setIsChoosingHour(false)} />
-      )}
     </Page>
   );
 }
