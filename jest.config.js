@@ -17,6 +17,15 @@ const phone = (platform, ...moreTests) => ({
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
   },
+  transform: {
+    '/src/.+\\.tsx?$': [
+      'babel-jest',
+      {
+        caller: { name: 'metro', bundler: 'jest', platform },
+        plugins: [`${__dirname}/tests/phone/importAsRequire.js`],
+      },
+    ],
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/tests/phone/setup.ts'],
 });
