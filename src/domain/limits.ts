@@ -52,9 +52,10 @@ export const optionalPhone = limited('A phone number', LIMITS.phone).refine(
   (text) => text === '' || /\p{Nd}/u.test(text),
   'A phone number needs digits.',
 );
+export const EMAIL_PROBLEM = 'Enter an address like name@example.com.';
 const optionalEmail = limited('An email address', LIMITS.email).refine(
   (text) => text === '' || z.regexes.unicodeEmail.test(text),
-  'Enter an address like name@example.com.',
+  EMAIL_PROBLEM,
 );
 
 export const captureForm = z.object({ name: personName, detail: optionalDetail });

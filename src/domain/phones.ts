@@ -9,7 +9,7 @@ export interface PhoneNumber {
   dialled: string;
 }
 
-const FEWEST_DIGITS = { alone: 3, amongWords: 5, besideAnother: 7 };
+const FEWEST_DIGITS = { alone: 3, amongWords: 5, whole: 7 };
 const MOST_DIGITS = 15;
 const KEYPAD = '22233344455566677778889999';
 const SPELLED = /(?<![\d+][ .-]?)(?:\+?1[ .-]?)?\(?8\d\d\)?[ .-](?:[a-z\d][.-]?){6}[a-z]+\b/gi;
@@ -37,12 +37,10 @@ function numbersIn(run: string, region: string | null): string[] {
   const twin = /^(.+)[ /]+\1$/.exec(run.replace(/\d/g, '0'))?.[1]?.trim() ?? '';
   const [first] = library().findPhoneNumbersInText(run, inRegion(region));
   const known = first?.startsAt === 0 ? run.slice(0, first.endsAt) : '';
-  const head = [known, run.slice(0, twin.length)].find(
-    (part) => countDigits(part) >= FEWEST_DIGITS.besideAnother,
-  );
+  const head = [known, run.slice(0, twin.length)].find((part) => countDigits(part) >= FEWEST_DIGITS.whole);
   if (head === undefined) return [run];
   const rest = run.slice(head.length).replace(/^[ ./-]+/, '');
-  return countDigits(rest) < FEWEST_DIGITS.besideAnother ? [head] : [head, ...numbersIn(rest, region)];
+  return countDigits(rest) < FEWEST_DIGITS.whole ? [head] : [head, ...numbersIn(rest, region)];
 }
 
 function dialling(shown: string): string {
@@ -60,7 +58,8 @@ export function readNumbers(field: string, region: string | null): PhoneNumber[]
   const fewest = /[\p{L}*#]/u.test(text) ? FEWEST_DIGITS.amongWords : FEWEST_DIGITS.alone;
   const numbers = (text.match(DIGIT_GROUPS) ?? [])
     .flatMap((run) => numbersIn(run, region))
-    .filter((shown) => countDigits(shown) >= fewest && countDigits(shown) <= MOST_DIGITS)
+    .filter((shown) => countDigits(shown) >= (shown.includes('+') ? FEWEST_DIGITS.whole : fewest))
+    .filter((shown) => countDigits(shown) <= MOST_DIGITS)
     .map((shown) => ({ shown, dialled: dialling(shown) }));
   return [...new Map(numbers.map((number) => [phoneKey(number, region), number])).values()];
 }

@@ -39,7 +39,7 @@ describe.each(['US', 'FR', 'DE', 'GB', 'SG', 'IN', null])('on a phone in %s', (r
     expect(phoneProblem(field, region)).toBeUndefined();
   });
 
-  test.each(['ask in 2027', '+4', 'room 12', '*21*555#', '41555501324155550199'])(
+  test.each(['ask in 2027', '+4', '+44 20', 'room 12', '*21*555#', '41555501324155550199'])(
     '%j has no number',
     (field) => {
       expect(dialled(field, region)).toEqual([]);

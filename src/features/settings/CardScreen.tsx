@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
@@ -9,9 +9,10 @@ import { AS_TYPED, FormField } from '@/components/Field';
 import { InnerHeader } from '@/components/Header';
 import { Found, Page } from '@/components/Page';
 import { Text } from '@/components/Text';
-import { cardForm } from '@/domain/limits';
+import { BLANK_CARD, cardRules, validFields } from '@/domain/card';
 import type { MyCard } from '@/domain/model';
 import { toVCard } from '@/domain/vcard';
+import { deviceRegion } from '@/services/region';
 import { STORE_URL } from '@/services/storeLink';
 import { useNotebook } from '@/state/NotebookProvider';
 import { useShowToast } from '@/state/toasts';
@@ -49,14 +50,21 @@ function Code({ card }: { card: MyCard }): ReactNode {
 function CardEditor({ stored }: { stored: MyCard }): ReactNode {
   const notebook = useNotebook();
   const showToast = useShowToast();
-  const { control } = useForm({ defaultValues: stored, mode: 'onChange', resolver: zodResolver(cardForm) });
+  const [rules] = useState(() => cardRules(deviceRegion()));
+  const { control, trigger } = useForm({
+    defaultValues: stored,
+    mode: 'onChange',
+    resolver: zodResolver(rules),
+  });
+  // A restored card can hold a field that the code leaves out.
+  useEffect(() => void trigger(), [trigger]);
   const autosave = useAutosave(notebook.saveCard, (_card, message) => showToast({ message, isError: true }));
 
-  // A field that is wrong for now keeps its stored value, and holds up no other.
   const typed = useWatch({ control });
-  const valid = (field: keyof MyCard): string =>
-    cardForm.shape[field].safeParse(typed[field]).data ?? stored[field];
-  const card = { name: valid('name'), phone: valid('phone'), email: valid('email') };
+  // A wrong field keeps what it held when it was last left, since the steps of typing are often valid and cut short.
+  const [settled, setSettled] = useState(stored);
+  const card = validFields(rules, typed, settled);
+  const field = { control, onBlur: () => setSettled(card) };
   const keep = useEffectEvent(() => autosave.change(card));
   const hasBeenEdited = useRef(false);
   useEffect(() => {
@@ -67,13 +75,13 @@ function CardEditor({ stored }: { stored: MyCard }): ReactNode {
   return (
     <Page>
       <InnerHeader label="Share" title="My card" />
-      <Code card={card} />
+      <Code card={validFields(rules, typed, BLANK_CARD)} />
       <Card>
-        <FormField {...AS_TYPED} control={control} name="name" label="Your name" />
-        <FormField control={control} name="phone" label="Phone" inputMode="tel" />
+        <FormField {...AS_TYPED} {...field} name="name" label="Your name" />
+        <FormField {...field} name="phone" label="Phone" inputMode="tel" />
         <FormField
           {...AS_TYPED}
-          control={control}
+          {...field}
           name="email"
           label="Email (optional)"
           inputMode="email"
