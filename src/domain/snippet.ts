@@ -67,10 +67,3 @@ export function snippet(text: string, words: string[], length: number = LENGTH):
   const end = betweenCharacters(line, start + length);
   return `${start > 0 ? '…' : ''}${line.slice(start, end)}${end < line.length ? '…' : ''}`;
 }
-
-/** Of a person's texts, the one that holds most of the words. */
-export function bestMatch(texts: string[], words: string[]): string | undefined {
-  const counts = texts.map(fold).map((folded) => words.filter((word) => folded.includes(word)).length);
-  const most = Math.max(0, ...counts);
-  return most > 0 ? texts[counts.indexOf(most)] : undefined;
-}

@@ -25,6 +25,8 @@ export interface Sql {
   newId(): string;
   /** The text of each statement so far. */
   statements: ReadonlySet<string>;
+  /** The same in every turn on one connection, for what is remembered between them. */
+  connectionKey: object;
 }
 
 export interface Database {
@@ -83,6 +85,7 @@ function beginTurn(connection: SqlConnection, { now, newId }: Surroundings): Sql
     today: dayOf(moment),
     newId,
     statements,
+    connectionKey: connection,
   };
 }
 

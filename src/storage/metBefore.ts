@@ -1,16 +1,21 @@
 import { LIMITS } from '@/domain/limits';
 import type { PersonSummary } from '@/domain/model';
+import { findNamesakes, matchName, NEAR_NAME } from '@/domain/namesakes';
 import { countCodePoints, searchWords } from '@/domain/text';
 import type { Sql } from './database';
-import { holdsAll, LAST_MET_AT, PERSON_SUMMARY } from './fragments';
+import { LAST_MET_AT, PERSON_SUMMARY } from './fragments';
+import { loadHolders, loadVocabularies } from './searchMemory';
 
 export interface Acquaintance extends PersonSummary {
   metAt: string | null;
+  /** Their name is not what was typed, but sounds like it, is a nickname or is only its first part. */
+  isNear?: boolean;
 }
 
-const MET_BEFORE_LIMIT = 3;
+/** Everyone with the very name is offered, but only a few whose name starts as typed or is near it. */
+const OFFERED = { inAll: 40, begun: 6, near: 8 };
 
-/** People with a name that starts as typed: whole words first, then those known at the place, then the newest. */
+/** The likeliest names first, and of equals those known at the place, then the newest. */
 export async function findMetBefore(
   sql: Sql,
   typed: string,
@@ -18,19 +23,26 @@ export async function findMetBefore(
 ): Promise<Acquaintance[]> {
   const words = countCodePoints(typed) > LIMITS.name ? [] : searchWords(typed);
   if (words.length === 0) return [];
-  // Chinese, Japanese, Korean and Thai names have no spaces, so any part of them may match.
-  const starts = words.map((word) => (/^[\u0e00-\u0eff\u2e80-\ud7ff]/.test(word) ? word : ` ${word}`));
-  return sql.all(
-    `SELECT ${PERSON_SUMMARY}, ${LAST_MET_AT} AS metAt
-     FROM (
-       SELECT seq, instr(foldedName, ?3 || ' ') > 0 AS isWhole,
-         ?1 IS NOT NULL AND EXISTS (SELECT 1 FROM person JOIN meeting ON personId = id
-           WHERE person.seq = personSearch.seq AND placeId = ?1) AS isRegular
-       FROM personSearch WHERE ${holdsAll('foldedName', starts, 3)}
-       ORDER BY isWhole DESC, isRegular DESC, seq DESC LIMIT ?2
-     ) JOIN person USING (seq) ORDER BY isWhole DESC, isRegular DESC, seq DESC`,
+  const { name: names } = await loadVocabularies(sql, ['name']);
+  const matches = words.map((word) => matchName(names, word));
+  const namesakes = findNamesakes(matches, await loadHolders(sql, matches.flat()));
+  const rows = await sql.all<Omit<Acquaintance, 'isNear'> & { cost: number }>(
+    `SELECT ${PERSON_SUMMARY}, ${LAST_MET_AT} AS metAt, cost FROM (
+       SELECT seq, value ->> 1 AS cost,
+         seq IN (SELECT person.seq FROM meeting CROSS JOIN person ON person.id = personId WHERE placeId = ?2) AS isRegular
+       FROM json_each(?1) CROSS JOIN personSearch ON seq = value ->> 0
+       WHERE nameLength <= coalesce(value ->> 2, nameLength)
+       ORDER BY cost, isRegular DESC, seq DESC LIMIT ?3
+     ) JOIN person USING (seq) ORDER BY cost, isRegular DESC, seq DESC`,
+    JSON.stringify(namesakes.map(({ seq, cost, mostWords }) => [seq, cost, mostWords])),
     placeId,
-    MET_BEFORE_LIMIT,
-    ...starts,
+    OFFERED.inAll,
   );
+  const offered = (isWanted: (cost: number) => boolean, most: number): typeof rows =>
+    rows.filter(({ cost }) => isWanted(cost)).slice(0, most);
+  return [
+    ...offered((cost) => cost === 0, OFFERED.inAll),
+    ...offered((cost) => cost > 0 && cost < NEAR_NAME, OFFERED.begun),
+    ...offered((cost) => cost >= NEAR_NAME, OFFERED.near),
+  ].map(({ cost, ...person }) => ({ ...person, isNear: cost >= NEAR_NAME }));
 }

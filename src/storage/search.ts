@@ -1,65 +1,133 @@
+import { isShort, readClues, requiredWords } from '@/domain/clues';
 import { accept, searchText } from '@/domain/limits';
+import { describeMatch, type MatchedClues, type PersonTexts } from '@/domain/matchedClues';
 import type { PersonSummary } from '@/domain/model';
-import { bestMatch, snippet } from '@/domain/snippet';
-import { fold, searchWords } from '@/domain/text';
+import { rank, type Ranked, type Ranking } from '@/domain/ranking';
+import { snippet } from '@/domain/snippet';
+import { searchWords } from '@/domain/text';
+import { isNearFit } from '@/domain/vocabulary';
 import type { Sql } from './database';
 import { holdsAll, PERSON_SUMMARY } from './fragments';
 import { listGatherings, type CountedGathering } from './gatherings';
-import { OWNED_NOTE, type OwnedNote } from './notes';
+import type { OwnedNote } from './notes';
+import { listPeople } from './peopleList';
 import { listPlaces, type CountedPlace } from './places';
-import { PERSON_TEXTS } from './searchIndex';
+import { PERSON_FILING, PERSON_TEXTS } from './searchIndex';
+import { loadHoldings, loadVocabularies } from './searchMemory';
+
+export type FoundPerson = PersonSummary & MatchedClues;
+
+export interface FoundNote extends OwnedNote {
+  /** The words that matched, for `locate`. */
+  find: string;
+  isNear: boolean;
+}
 
 export interface SearchResults {
-  /** Each `detail` is the text that matched, where it was not the name. */
-  people: PersonSummary[];
+  people: FoundPerson[];
   /** Each `body` is the stretch that matched. */
-  notes: OwnedNote[];
+  notes: FoundNote[];
   gatherings: CountedGathering[];
   places: CountedPlace[];
 }
 
 export type SearchLimits = Record<keyof SearchResults, number>;
 
-/** Matches in the name first, then the newest. With no words, everyone. */
-export async function findPeople(sql: Sql, limit: number, words: string[]): Promise<PersonSummary[]> {
-  const rank =
-    words.length === 0
-      ? 'NULL'
-      : `(${holdsAll('foldedName', words, 2)}) + (instr(foldedName, ' ' || ?2) > 0)`;
-  const rows = await sql.all<PersonSummary & { texts: string }>(
-    `SELECT ${PERSON_SUMMARY}, ${PERSON_TEXTS} AS texts FROM (
-       SELECT seq, ${rank} AS rank FROM personSearch WHERE ${holdsAll('folded', words, 2)}
-       ORDER BY rank DESC, seq DESC LIMIT ?1
-     ) JOIN person USING (seq) ORDER BY rank DESC, seq DESC`,
-    limit,
+interface Query {
+  text: string;
+  words: string[];
+}
+
+async function findRanking(sql: Sql, query: Query, limits: Record<keyof Ranking, number>): Promise<Ranking> {
+  const vocabularies = await loadVocabularies(sql, ['name', 'about', 'note', 'phone']);
+  async function attempt(startsOnly: boolean): Promise<Ranking> {
+    const clues = readClues(vocabularies, query, startsOnly);
+    if (clues.length === 0) return { people: [], notes: [] };
+    return rank(
+      clues,
+      await loadHoldings(
+        sql,
+        clues.flatMap(({ matches }) => matches),
+      ),
+      limits,
+    );
+  }
+  const quick = requiredWords(query.words).some(isShort) && (await attempt(true));
+  const isEnough = quick && quick.people.length >= limits.people && quick.notes.length >= limits.notes;
+  return isEnough ? quick : attempt(false);
+}
+
+interface Rows {
+  people: (PersonSummary & PersonTexts & { seq: number })[];
+  notes: (OwnedNote & { seq: number })[];
+  hasGatherings: 0 | 1;
+  hasPlaces: 0 | 1;
+}
+
+/** All that the results show, in one trip. It runs even for no result, so that a live search learns which tables it follows. */
+async function readRows(sql: Sql, { people, notes }: Ranking, words: string[]): Promise<Rows> {
+  const quoted = people.flatMap(({ evidence }) => evidence.flatMap(({ note }) => note ?? []));
+  const isNamed = (table: string): string =>
+    words.length === 0 ? '0' : `EXISTS (SELECT 1 FROM ${table} WHERE ${holdsAll('folded', words, 3)})`;
+  const answer = await sql.first<{ found: string }>(
+    `SELECT json_object(
+       'people', json((SELECT json_group_array(json_object('seq', seq, 'id', id, 'name', name, 'photoUri', photoUri,
+           'detail', detail, 'phone', phone, 'texts', json(texts), 'filing', json(filing)))
+         FROM (SELECT seq, phone, ${PERSON_SUMMARY}, ${PERSON_TEXTS} AS texts, ${PERSON_FILING} AS filing
+           FROM person WHERE seq IN (SELECT value FROM json_each(?1))))),
+       'notes', json((SELECT json_group_array(json_object('seq', note.seq, 'id', note.id, 'personId', personId,
+           'body', body, 'createdAt', note.createdAt, 'personName', name))
+         FROM note CROSS JOIN person ON person.id = personId WHERE note.seq IN (SELECT value FROM json_each(?2)))),
+       'hasGatherings', ${isNamed('gathering')}, 'hasPlaces', ${isNamed('place')}) AS found`,
+    JSON.stringify(people.map(({ seq }) => seq)),
+    JSON.stringify([...notes.map(({ seq }) => seq), ...quoted]),
     ...words,
   );
-  return rows.map(({ texts, ...person }) => {
-    const name = fold(person.name);
-    const elsewhere = words.filter((word) => !name.includes(word));
-    const match = bestMatch(JSON.parse(texts) as string[], elsewhere);
-    return { ...person, detail: match === undefined ? person.detail : snippet(match, elsewhere) };
+  return JSON.parse(answer?.found ?? '') as Rows;
+}
+
+const bySeq = <Row extends { seq: number }>(rows: Row[]): Map<number, Omit<Row, 'seq'>> =>
+  new Map(rows.map(({ seq, ...row }) => [seq, row]));
+
+function describePeople(ranked: Ranked[], rows: Rows): FoundPerson[] {
+  const [people, notes] = [bySeq(rows.people), bySeq(rows.notes)];
+  return ranked.flatMap(({ seq, evidence }) => {
+    const person = people.get(seq);
+    if (!person) return [];
+    const { id, name, photoUri } = person;
+    return { id, name, photoUri, ...describeMatch(person, evidence, (note) => notes.get(note)?.body ?? '') };
   });
 }
 
-async function findNotes(sql: Sql, limit: number, words: string[]): Promise<OwnedNote[]> {
-  const notes = await sql.all<OwnedNote>(
-    `SELECT ${OWNED_NOTE}
-     FROM (SELECT seq FROM noteSearch WHERE ${holdsAll('folded', words, 2)} ORDER BY seq DESC LIMIT ?1)
-     JOIN note USING (seq) JOIN person ON person.id = personId ORDER BY note.seq DESC`,
-    limit,
-    ...words,
-  );
-  return notes.map((note) => ({ ...note, body: snippet(note.body, words) }));
+function describeNotes(ranked: Ranked[], rows: Rows): FoundNote[] {
+  const notes = bySeq(rows.notes);
+  return ranked.flatMap(({ seq, evidence }) => {
+    const note = notes.get(seq);
+    if (!note) return [];
+    const words = evidence.filter(({ shelf }) => shelf === 'note').map(({ sought }) => sought);
+    const isNear = evidence.some(({ fit }) => isNearFit(fit));
+    return { ...note, body: snippet(note.body, words), find: words.join(' '), isNear };
+  });
+}
+
+/** The best fits first. `words` are folded; with none, everyone. */
+export async function findPeople(sql: Sql, limit: number, words: string[]): Promise<PersonSummary[]> {
+  if (words.length === 0) return listPeople(sql, limit);
+  const ranking = await findRanking(sql, { words, text: words.join(',') }, { people: limit, notes: 0 });
+  return describePeople(ranking.people, await readRows(sql, ranking, []));
 }
 
 export async function search(sql: Sql, query: string, limits: SearchLimits): Promise<SearchResults> {
-  const words = searchWords(accept(searchText, query));
+  const text = accept(searchText, query);
+  const words = searchWords(text);
   if (words.length === 0) return { people: [], notes: [], gatherings: [], places: [] };
+  const ranking = await findRanking(sql, { words, text }, limits);
+  const required = requiredWords(words);
+  const rows = await readRows(sql, ranking, required);
   return {
-    people: await findPeople(sql, limits.people, words),
-    notes: await findNotes(sql, limits.notes, words),
-    gatherings: await listGatherings(sql, limits.gatherings, words),
-    places: await listPlaces(sql, limits.places, words),
+    people: describePeople(ranking.people, rows),
+    notes: describeNotes(ranking.notes, rows),
+    gatherings: rows.hasGatherings ? await listGatherings(sql, limits.gatherings, required) : [],
+    places: rows.hasPlaces ? await listPlaces(sql, limits.places, required) : [],
   };
 }

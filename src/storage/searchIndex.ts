@@ -1,61 +1,101 @@
+/** Keeps the words by which things are found in step with the notebook, inside each write's transaction. */
+import { indexWords } from '@/domain/indexWords';
+import { digitRuns } from '@/domain/phoneDigits';
 import { fold, uniqueKey } from '@/domain/text';
 import type { Sql } from './database';
 import { insertAll } from './fragments';
+import { forgetIndex } from './searchMemory';
+import { createWordChanges } from './searchWords';
 
-/** Every text by which a person is found besides their name, as a JSON array. */
+/** What is written about a person besides their name and notes, as a JSON array. */
 export const PERSON_TEXTS = `(SELECT json_group_array(text) FROM (
   SELECT text FROM detail WHERE personId = person.id
   UNION ALL SELECT label FROM personTag JOIN tag ON id = tagId WHERE personId = person.id
   UNION ALL SELECT text FROM giftIdea WHERE personId = person.id
   UNION ALL SELECT stuck FROM connect WHERE personId = person.id))`;
 
-interface Stale {
-  kind: 'person' | 'note' | 'place' | 'gathering';
-  seq: number;
-  own: string;
-  texts: string;
-}
-
-const staleRows = (table: Stale['kind'], own: string, texts = `'[]'`): string =>
-  `SELECT '${table}' AS kind, ${table}.rowid AS seq, ${own} AS own, ${texts} AS texts
-   FROM staleText CROSS JOIN ${table} USING (id) WHERE staleText.kind = '${table}'`;
-
-const STALE = [
-  staleRows('person', 'name', PERSON_TEXTS),
-  staleRows('note', 'body'),
-  staleRows('place', 'name'),
-  staleRows('gathering', 'name'),
-].join(' UNION ALL ');
+/** The names of the gatherings and places at which they were met, as a JSON array. */
+export const PERSON_FILING = `(SELECT json_group_array(DISTINCT title) FROM (
+  SELECT gathering.name AS title FROM meeting CROSS JOIN gathering ON gathering.id = gatheringId WHERE personId = person.id
+  UNION ALL SELECT place.name FROM meeting CROSS JOIN place ON place.id = placeId WHERE personId = person.id))`;
 
 /** The table in which triggers note what `refreshDerivedText` has to work out again. */
 export const STALE_TEXT = 'staleText';
 
 /** Tables that hold only what can be worked out from the others. They are emptied together or not at all. */
-export const DERIVED_TABLES = ['personSearch', 'noteSearch'];
+export const DERIVED_TABLES = ['personSearch', 'noteSearch', 'searchWord'];
+
+/** A row as it is now, with null for its text if it is gone, and its words as they were last indexed. */
+type Stale = { seq: number; text: string | null } & (
+  | { kind: 'person'; phone: string | null; texts: string[]; filing: string[]; was: (string | null)[] }
+  | { kind: 'note'; owner: number; was: string | null }
+  | { kind: 'place' | 'gathering' }
+);
+
+const staleRows = (kind: Stale['kind'], fields: string, joins = ''): string =>
+  `SELECT json_object('kind', '${kind}', 'seq', staleText.seq, ${fields}) AS entry FROM staleText
+   LEFT JOIN ${kind} ON ${kind}.rowid = staleText.seq ${joins} WHERE staleText.kind = '${kind}'`;
+
+const STALE = [
+  staleRows(
+    'person',
+    `'text', name, 'phone', phone, 'texts', json(${PERSON_TEXTS}), 'filing', json(${PERSON_FILING}),
+     'was', json_array(nameWords, aboutWords, phoneWords)`,
+    'LEFT JOIN personSearch ON personSearch.seq = staleText.seq',
+  ),
+  staleRows(
+    'note',
+    `'text', body, 'owner', (SELECT seq FROM person WHERE id = personId), 'was', noteWords`,
+    'LEFT JOIN noteSearch ON noteSearch.seq = staleText.seq',
+  ),
+  staleRows('place', `'text', name`),
+  staleRows('gathering', `'text', name`),
+].join(' UNION ALL ');
 
 /** Ends every transaction that can have changed searchable text. */
 export async function refreshDerivedText(sql: Sql): Promise<void> {
-  const stale = await sql.all<Stale>(STALE);
-  const ofKind = (wanted: Stale['kind']): Stale[] => stale.filter(({ kind }) => kind === wanted);
-  const people = ofKind('person').map(({ seq, own, texts }) => ({
-    seq,
-    // The spaces around the name let a query ask for the start of a word, or for a whole one.
-    foldedName: ` ${fold(own)} `,
-    folded: fold([own, ...(JSON.parse(texts) as string[])].join(' ')),
-  }));
-  await insertAll(sql, 'personSearch', people, 'REPLACE');
-  const notes = ofKind('note').map(({ seq, own }) => ({ seq, folded: fold(own) }));
-  await insertAll(sql, 'noteSearch', notes, 'REPLACE');
-  for (const { kind, seq, own } of [...ofKind('place'), ...ofKind('gathering')]) {
-    await sql.run(`UPDATE ${kind} SET folded = ? WHERE rowid = ?`, fold(own), seq);
+  forgetIndex(sql);
+  const stale = (await sql.all<{ entry: string }>(STALE)).map(({ entry }) => JSON.parse(entry) as Stale);
+  if (stale.length === 0) return;
+  const changes = createWordChanges();
+  const rows = { person: [] as object[], note: [] as object[] };
+
+  for (const row of stale) {
+    const { seq, text } = row;
+    if (row.kind === 'person') {
+      const about = [...row.texts, ...row.filing].join(' ');
+      const words = {
+        nameWords: changes.replace('name', seq, row.was[0], indexWords(text ?? '')),
+        aboutWords: changes.replace('about', seq, row.was[1], indexWords(about)),
+        phoneWords: changes.replace('phone', seq, row.was[2], digitRuns(row.phone ?? '')),
+      };
+      if (text !== null) rows.person.push({ seq, nameLength: fold(text).split(' ').length, ...words });
+    } else if (row.kind === 'note') {
+      const noteWords = changes.replace('note', seq, row.was, indexWords(text ?? ''));
+      if (text !== null) rows.note.push({ seq, owner: row.owner, noteWords });
+    } else if (text !== null) {
+      await sql.run(`UPDATE ${row.kind} SET folded = ? WHERE rowid = ?`, fold(text), seq);
+    }
   }
+
+  for (const kind of ['person', 'note'] as const) {
+    await insertAll(sql, `${kind}Search`, rows[kind], 'REPLACE');
+    const gone = stale.filter((row) => row.kind === kind && row.text === null).map(({ seq }) => seq);
+    if (gone.length === 0) continue;
+    await sql.run(
+      `DELETE FROM ${kind}Search WHERE seq IN (SELECT value FROM json_each(?))`,
+      JSON.stringify(gone),
+    );
+  }
+  await changes.store(sql);
   await sql.run('DELETE FROM staleText');
 }
 
-/** For a migration that follows a change to `fold` or `uniqueKey`. */
+/** For a migration that follows a change to `fold`, `indexWords`, `soundKeys` or `uniqueKey`. */
 export async function rebuildDerivedText(sql: Sql): Promise<void> {
+  for (const table of DERIVED_TABLES) await sql.run(`DELETE FROM ${table}`);
   for (const table of ['person', 'note', 'place', 'gathering']) {
-    await sql.run(`INSERT OR IGNORE INTO staleText (kind, id) SELECT '${table}', id FROM ${table}`);
+    await sql.run(`INSERT OR IGNORE INTO staleText (kind, seq) SELECT '${table}', rowid FROM ${table}`);
   }
   for (const [table, column] of Object.entries({ place: 'name', tag: 'label' })) {
     const rows = await sql.all<{ id: string; text: string }>(`SELECT id, ${column} AS text FROM ${table}`);

@@ -147,17 +147,23 @@ test('meeting a circle friend again counts as one visit that day, unless the chi
 });
 
 describe('Met before?', () => {
-  test('offers three: whole names, then people known at the place, then the newest', async () => {
+  test('offers whole names, then people known at the place, then the newest', async () => {
     const { notebook, capture } = await memoryNotebook();
     const place = await notebook.addPlace('Gym', 'gym');
     await capture('Sam', 'Cellist');
     await capture('Samuel', 'Lifts', { place });
     for (const name of ['Samira', 'Jo Samson', 'Osama']) await capture(name);
-    expect(names(await notebook.findMetBefore('sam', null))).toEqual(['Sam', 'Jo Samson', 'Samira']);
+    expect(names(await notebook.findMetBefore('sam', null))).toEqual([
+      'Sam',
+      'Jo Samson',
+      'Samira',
+      'Samuel',
+    ]);
     expect(await notebook.findMetBefore('sam', place.id)).toMatchObject([
       { name: 'Sam', detail: 'Cellist', metAt: null },
       { name: 'Samuel', detail: 'Lifts', metAt: 'Gym' },
       { name: 'Jo Samson' },
+      { name: 'Samira' },
     ]);
   });
 

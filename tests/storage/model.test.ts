@@ -1,4 +1,6 @@
 import * as fc from 'fast-check';
+import { indexWords } from '@/domain/indexWords';
+import { digitRuns } from '@/domain/phoneDigits';
 import { readExport } from '@/domain/readExport';
 import { fold } from '@/domain/text';
 import { memoryNotebook } from '../support/memoryNotebook';
@@ -18,7 +20,6 @@ const restore = async (exported) => {
 async function expectInvariants({ notebook, rows, dump }) {
   const tables = dump();
   const linked = (table, column, id) => tables[table].filter((row) => row[column] === id);
-  const wordsOf = (text) => fold(text).split(' ').sort();
 
   expect(rows('PRAGMA foreign_key_check')).toEqual([]);
   expect(linked('gathering', 'state', 'active').length).toBeLessThan(2);
@@ -30,19 +31,39 @@ async function expectInvariants({ notebook, rows, dump }) {
     expect(await notebook.listGuests(id, 99)).toHaveLength(peopleCount);
   }
 
-  expect(tables.noteSearch).toEqual(tables.note.map(({ seq, body }) => ({ seq, folded: fold(body) })));
   for (const { name, folded } of [...tables.place, ...tables.gathering]) expect(folded).toBe(fold(name));
-  expect(tables.personSearch).toHaveLength(tables.person.length);
-  for (const { id, seq, name } of tables.person) {
+  const said = [];
+  for (const { id, seq, name, phone } of tables.person) {
     const { details, gifts, tags, connects, lastConnectAt } = await notebook.getProfile(id);
-    const texts = [
-      name,
-      ...tags,
-      ...[...details, ...gifts, ...connects].map((entry) => entry.text ?? entry.stuck),
-    ];
-    expect(wordsOf(linked('personSearch', 'seq', seq)[0].folded)).toEqual(wordsOf(texts.join(' ')));
+    const filing = linked('meeting', 'personId', id).flatMap(({ placeId, gatheringId }) => [
+      ...linked('place', 'id', placeId),
+      ...linked('gathering', 'id', gatheringId),
+    ]);
+    const about = [...details, ...gifts, ...connects, ...filing].map(
+      (entry) => entry.text ?? entry.stuck ?? entry.name,
+    );
+    said.push(
+      ...indexWords(name).map((word) => `name ${word} ${seq}`),
+      ...indexWords([...tags, ...about].join(' ')).map((word) => `about ${word} ${seq}`),
+      ...digitRuns(phone ?? '').map((word) => `phone ${word} ${seq}`),
+    );
     expect(lastConnectAt).toBe(rows(LAST_RESET, [id])[0].day);
   }
+  for (const { seq, body, personId } of tables.note) {
+    said.push(...indexWords(body).map((word) => `note ${word} ${seq}`));
+    expect(linked('noteSearch', 'seq', seq)[0].owner).toBe(linked('person', 'id', personId)[0].seq);
+  }
+  const indexed = tables.searchWord.flatMap(({ shelf, word, holders }) =>
+    holders
+      .slice(1)
+      .split(',')
+      .map((seq) => `${shelf} ${word} ${seq}`),
+  );
+  expect(indexed.sort()).toEqual(said.sort());
+  expect([tables.personSearch.length, tables.noteSearch.length]).toEqual([
+    tables.person.length,
+    tables.note.length,
+  ]);
 }
 
 test('random actions keep every invariant, and export then restore gives back the same notebook', async () => {
@@ -88,6 +109,7 @@ test('a read whose answer a write changes is always told of it', async () => {
           getProfile: [person],
           listCircle: [],
           findPeople: [99, ['a']],
+          search: ['a', { people: 9, notes: 9, gatherings: 9, places: 9 }],
           findMetBefore: ['Ravi', null],
           listPlaces: [99],
           listRegulars: [place, 99],

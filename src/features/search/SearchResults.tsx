@@ -1,21 +1,27 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/Button';
+import { Button, RoundButton, type ButtonKind } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { ReadFailure } from '@/components/Page';
 import { Row, RowGroup } from '@/components/Row';
 import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
+import { couldBeName } from '@/domain/clues';
 import { capitalise, tidyLine } from '@/domain/text';
 import { GatheringRow } from '@/entities/gatherings/GatheringRow';
 import { PersonRow } from '@/entities/people/PersonRow';
 import { PlaceRow } from '@/entities/places/PlaceRow';
 import { useLive } from '@/state/useLive';
-import type { SearchLimits } from '@/storage/search';
+import type { FoundPerson, SearchLimits } from '@/storage/search';
 import { space } from '@/theme/tokens';
 
 /** Each is one more than is shown, which tells whether there are more. */
 const FIRST_LIMITS: SearchLimits = { people: 9, notes: 6, gatherings: 4, places: 4 };
+
+function remarkOn({ nearWords, clues }: FoundPerson): string {
+  return [...(nearWords.length > 0 ? [`Near match: ${nearWords.join(', ')}`] : []), ...clues].join(' · ');
+}
 
 interface Props {
   query: string;
@@ -30,18 +36,29 @@ export function SearchResults({ query, onOpenPerson }: Props): ReactNode {
   if (!live.data) return null;
 
   const { people, notes, gatherings, places } = live.data;
+  const name = tidyLine(query);
+  const addButton = (kind: ButtonKind): ReactNode =>
+    couldBeName(name) && (
+      <Button
+        label={`Add ${name}`}
+        kind={kind}
+        onPress={() => router.push({ pathname: '/capture', params: { name } })}
+      />
+    );
   if (people.length + notes.length + gatherings.length + places.length === 0) {
-    const name = tidyLine(query);
     return (
       <Notice icon="search-outline" title="Nothing found.">
-        <Button
-          label={`Add ${name}`}
-          kind="main"
-          onPress={() => router.push({ pathname: '/capture', params: { name } })}
-        />
+        {addButton('main') || (
+          <Text tone="textSoft" centred>
+            Try fewer words, or just part of one.
+          </Text>
+        )}
       </Notice>
     );
   }
+  // Stephen may be someone new, however like Steven he sounds.
+  const isOnlyNear =
+    gatherings.length + places.length === 0 && people.every(({ nearWords }) => nearWords.length > 0);
 
   function group(kind: keyof SearchLimits, rows: ReactNode[]): ReactNode {
     const showMore = (): void => setAsked({ query, limits: { ...limits, [kind]: limits[kind] * 3 } });
@@ -63,18 +80,30 @@ export function SearchResults({ query, onOpenPerson }: Props): ReactNode {
       {group(
         'people',
         people.map((person, index) => (
-          <PersonRow key={index} person={person} onPress={() => onOpenPerson(person.id)} />
+          <PersonRow
+            key={index}
+            person={person}
+            remark={remarkOn(person)}
+            onPress={() => onOpenPerson(person.id)}
+          />
         )),
       )}
       {group(
         'notes',
-        notes.map(({ id, body, personName }, index) => (
+        notes.map(({ id, body, find, isNear, personId, personName }, index) => (
           <Row
             key={index}
             isProse
             title={body}
-            subtitle={personName}
-            onPress={() => router.push(`/note?id=${id}`)}
+            subtitle={isNear ? `${personName} · Near match` : personName}
+            onPress={() => router.push({ pathname: '/note', params: { id, find } })}
+            accessory={
+              <RoundButton
+                label={`Open ${personName}`}
+                icon="person-outline"
+                onPress={() => onOpenPerson(personId)}
+              />
+            }
           />
         )),
       )}
@@ -94,6 +123,7 @@ export function SearchResults({ query, onOpenPerson }: Props): ReactNode {
           <PlaceRow key={index} place={place} onPress={() => router.push(`/place?id=${place.id}`)} />
         )),
       )}
+      {isOnlyNear && addButton('plain')}
     </View>
   );
 }

@@ -14,7 +14,8 @@ export function SearchScreen(): ReactNode {
       <SearchField query={query} onChange={setQuery} autoFocus />
       {query.trim() === '' ? (
         <Text tone="textSoft">
-          Any word will do: part of a name, a detail, a note, a gift idea or a place.
+          Any clues will do, together or alone: how a name sounds, where you met, a word from a note or part
+          of a phone number.
         </Text>
       ) : (
         <SearchResults query={query} onOpenPerson={(id) => router.push(`/person?id=${id}`)} />

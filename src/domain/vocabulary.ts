@@ -1,0 +1,99 @@
+/** Which of the notebook's words a typed word can mean. */
+import { canSlip, isOneSlip, nicknamesOf, soundGap, soundKeys, stemOf } from './likeness';
+import { holdsDigits } from './phoneDigits';
+
+/** The words of names, of all else that is said about a person, of notes and of phone numbers are kept apart. */
+export type Shelf = 'name' | 'about' | 'note' | 'phone';
+
+/** A shelf's words as one text, which is searched as it is. Each is on its own line, followed by its `soundSuffix`. */
+export type Vocabulary = string;
+
+export type Fit = 'whole' | 'start' | 'inside' | 'form' | 'sound' | 'nickname' | 'slip';
+
+export interface Match {
+  shelf: Shelf;
+  word: string;
+  fit: Fit;
+  /** How many letters apart two names that sound alike are spelt. */
+  gap?: number;
+}
+
+export const isNearFit = (fit: Fit): boolean => fit !== 'whole' && fit !== 'start' && fit !== 'inside';
+
+export function soundSuffix(shelf: Shelf, word: string): string {
+  return shelf === 'name' ? `${['', ...soundKeys(word)].join(' ')} ` : '';
+}
+
+/** The words of the lines that hold the piece, which may begin with a line break to mean the start of a word. */
+function wordsWith(vocabulary: Vocabulary, piece: string): string[] {
+  const words: string[] = [];
+  for (let at = vocabulary.indexOf(piece); at >= 0;) {
+    const end = vocabulary.indexOf('\n', at + 1);
+    if (end < 0) break;
+    const line = vocabulary.slice(vocabulary.lastIndexOf('\n', at) + 1, end);
+    const space = line.indexOf(' ');
+    words.push(space < 0 ? line : line.slice(0, space));
+    at = vocabulary.indexOf(piece, end);
+  }
+  return words;
+}
+
+/** Chinese, Japanese, Korean and Thai put no spaces between names, so a word can start anywhere. */
+const isUnspaced = (word: string): boolean => /^[\u0e00-\u0eff\u2e80-\ud7ff]/.test(word);
+
+export function matchStarts(shelf: Shelf, vocabulary: Vocabulary, typed: string): Match[] {
+  return wordsWith(vocabulary, isUnspaced(typed) ? typed : `\n${typed}`).map((word) => ({
+    shelf,
+    word,
+    fit: word === typed ? 'whole' : 'start',
+  }));
+}
+
+export function matchAnywhere(shelf: Shelf, vocabulary: Vocabulary, typed: string): Match[] {
+  if (isUnspaced(typed)) return matchStarts(shelf, vocabulary, typed);
+  return wordsWith(vocabulary, typed).flatMap((word) => {
+    const at = word.indexOf(typed);
+    return at < 0 ? [] : { shelf, word, fit: word === typed ? 'whole' : at === 0 ? 'start' : 'inside' };
+  });
+}
+
+export function matchByEar(names: Vocabulary, typed: string): Match[] {
+  const shelf = 'name';
+  const sounds = [...new Set(soundKeys(typed).flatMap((key) => wordsWith(names, ` ${key} `)))].flatMap(
+    (word): Match[] => {
+      const gap = soundGap(typed, word);
+      return gap === null ? [] : [{ shelf, word, fit: 'sound', gap }];
+    },
+  );
+  const nicknames = nicknamesOf(typed).filter((word) => names.includes(`\n${word} `));
+  return [...sounds, ...nicknames.map((word): Match => ({ shelf, word, fit: 'nickname' }))];
+}
+
+const SHORTEST_STEM = 3;
+
+export function matchForms(shelf: Shelf, vocabulary: Vocabulary, typed: string): Match[] {
+  const stem = stemOf(typed);
+  if (stem.length < SHORTEST_STEM) return [];
+  // A stem's last letter may not be the word's: "baking" has "bake", and "pony" has "poni".
+  return wordsWith(vocabulary, `\n${stem.replace(/[ei]$/, '')}`)
+    .filter((word) => stemOf(word) === stem)
+    .map((word) => ({ shelf, word, fit: 'form' }));
+}
+
+export function matchSlips(shelf: Shelf, vocabulary: Vocabulary, typed: string): Match[] {
+  if (!canSlip(typed)) return [];
+  // One slip leaves whole either what is before the middle letter or what is after it.
+  const middle = typed.length >> 1;
+  const ending = `${typed.slice(middle + 1)}${shelf === 'name' ? ' ' : '\n'}`;
+  return [...wordsWith(vocabulary, `\n${typed.slice(0, middle)}`), ...wordsWith(vocabulary, ending)]
+    .filter((word) => isOneSlip(typed, word))
+    .map((word) => ({ shelf, word, fit: 'slip' }));
+}
+
+export function matchDigits(phones: Vocabulary, runs: string[]): Match[] {
+  if (runs.length === 0) return [];
+  return phones
+    .split('\n')
+    .filter((word) => runs.some((run) => holdsDigits(word, run)))
+    .map((word) => ({ shelf: 'phone', word, fit: 'whole' }));
+}
