@@ -1,10 +1,12 @@
 import { format } from 'date-fns/format';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
-import { dayOf } from './calendar';
+import { parseISO } from 'date-fns/parseISO';
+import { dayOf, daysBetween } from './calendar';
 import type { BirthdayFields, CalendarDate } from './model';
 
 const LEAP_YEAR = 2000;
 const EARLIEST_YEAR = 1900;
+const SOON_DAYS = 14;
 
 const monthLength = (year: number, month: number): number => getDaysInMonth(new Date(year, month - 1));
 
@@ -37,6 +39,17 @@ export function nextBirthday(fields: BirthdayFields, from: CalendarDate): Calend
     dayOf(new Date(year, month - 1, Math.min(day, monthLength(year, month))));
   const year = Number(from.slice(0, 4));
   return inYear(year) >= from ? inYear(year) : inYear(year + 1);
+}
+
+/** The next birthday, if it is within two weeks. */
+export function comingBirthday(fields: BirthdayFields, today: CalendarDate): CalendarDate | null {
+  const next = nextBirthday(fields, today);
+  return next !== null && daysBetween(today, next) <= SOON_DAYS ? next : null;
+}
+
+/** "Today", "Tomorrow", or "Tue 12 Jan". */
+export function showComingDay(day: CalendarDate, today: CalendarDate): string {
+  return ['Today', 'Tomorrow'][daysBetween(today, day)] ?? format(parseISO(day), 'EEE d MMM');
 }
 
 export function showBirthday({ birthdayMonth, birthdayDay, birthdayYear }: BirthdayFields): string | null {

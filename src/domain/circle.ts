@@ -83,3 +83,33 @@ export function rankCircle<Member extends Rhythm>(
         Number(a.due > b.due) - Number(a.due < b.due),
     );
 }
+
+/**
+ * The day of joining that the rhythm counts from. One in the future came from a wrong clock, so a whole
+ * rhythm may have passed. Tomorrow is only another time zone.
+ */
+export function joinedAsOf({ addedToCircleAt, rhythmDays }: Rhythm, today: CalendarDate): CalendarDate {
+  return daysBetween(today, addedToCircleAt) > 1 ? shiftDay(today, -rhythmDays) : addedToCircleAt;
+}
+
+/** A circle member as the screens show them. */
+export interface Friend extends CircleMember {
+  detail: string | null;
+  /** The last thing that stuck. */
+  stuck: string | null;
+  messagedOn: CalendarDate | null;
+  /** The newest gift idea that is not done. */
+  gift: string | null;
+}
+
+/** Why a message in the last week has left this friend due, if it has. */
+export function explainStillDue(
+  friend: Rhythm & Pick<Friend, 'messagedOn'>,
+  today: CalendarDate,
+): string | null {
+  const { messagedOn, lastConnectAt } = friend;
+  if (messagedOn === null || messagedOn <= (lastConnectAt ?? '')) return null;
+  return circleStatus(friend, today) === 'due' && daysBetween(messagedOn, today) <= MESSAGE_PAIR_DAYS
+    ? 'A message is a good start. A second within the week, or a call, counts as catching up.'
+    : null;
+}

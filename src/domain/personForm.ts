@@ -51,11 +51,15 @@ export function typedBirthday(form: PersonForm): BirthdayFields {
   };
 }
 
-export function personForm(today: CalendarDate): z.ZodType<PersonForm, PersonForm> {
+export function personForm(
+  today: CalendarDate,
+  phoneProblem?: (phone: string) => string | undefined,
+): z.ZodType<PersonForm, PersonForm> {
   return typedFields.superRefine((form, context) => {
     const birthday = typedBirthday(form);
     const dayProblem = birthdayProblem({ ...birthday, birthdayYear: null });
     const problems = {
+      phone: phoneProblem?.(form.phone),
       birthdayDay: dayProblem,
       birthdayYear: dayProblem ? undefined : birthdayProblem(birthday, today),
       rhythmDays: form.inCircle ? problemWith(rhythmDays, typedNumber(form.rhythmDays)) : undefined,

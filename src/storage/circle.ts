@@ -7,33 +7,29 @@ import {
   type ConnectEntry,
 } from '@/domain/circle';
 import { accept } from '@/domain/limits';
-import type { CalendarDate, CircleMember, Connect } from '@/domain/model';
+import type { CalendarDate, Connect } from '@/domain/model';
 import type { Sql } from './database';
 import { mustFind, touchPerson } from './fragments';
+import { putRowBack, removeRow, type RemovedRow } from './removals';
 
-export function listCircle(sql: Sql): Promise<CircleMember[]> {
-  return sql.all(
-    `SELECT id, name, photoUri, rhythmDays, addedToCircleAt, lastConnectAt, birthdayMonth, birthdayDay, birthdayYear
-     FROM person WHERE inCircle = 1 ORDER BY seq`,
-  );
-}
-
-/** With no rhythm given, a returning member gets their old one and a new member the default. */
+/** With no rhythm given, a returning member gets their old one and a new member the default. Undo passes `since`. */
 export async function setInCircle(
   sql: Sql,
   id: string,
   inCircle: boolean,
   days: number | null = null,
+  since: CalendarDate | null = null,
 ): Promise<void> {
   await touchPerson(sql, id);
   if (!inCircle) await sql.run('UPDATE person SET inCircle = 0, addedToCircleAt = NULL WHERE id = ?', id);
   else {
     await sql.run(
-      `UPDATE person SET inCircle = 1, rhythmDays = coalesce(?, rhythmDays, ?),
-       addedToCircleAt = coalesce(addedToCircleAt, ?) WHERE id = ?`,
+      `UPDATE person SET inCircle = 1, rhythmDays = coalesce(?1, rhythmDays, ?2),
+       addedToCircleAt = coalesce(?4, addedToCircleAt, ?3) WHERE id = ?5`,
       days === null ? null : accept(rhythmDays, days),
       DEFAULT_RHYTHM_DAYS,
       sql.today,
+      since,
       id,
     );
   }
@@ -80,8 +76,15 @@ export async function logVisit(sql: Sql, personId: string, day: CalendarDate): P
   return isWanted ? logConnect(sql, personId, { type: 'visit', occurredOn: day, stuck: '' }) : null;
 }
 
-export async function deleteConnect(sql: Sql, personId: string, id: string): Promise<void> {
-  await sql.run('DELETE FROM connect WHERE id = ? AND personId = ?', id, personId);
-  await deriveLastConnect(sql, personId);
+export async function deleteConnect(sql: Sql, personId: string, id: string): Promise<RemovedRow | null> {
   await touchPerson(sql, personId);
+  const removed = await removeRow(sql, 'connect', 'id = ? AND personId = ?', id, personId);
+  await deriveLastConnect(sql, personId);
+  return removed;
+}
+
+export async function restoreConnect(sql: Sql, personId: string, removed: RemovedRow): Promise<void> {
+  await touchPerson(sql, personId);
+  await putRowBack(sql, removed);
+  await deriveLastConnect(sql, personId);
 }

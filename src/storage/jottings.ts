@@ -1,10 +1,29 @@
 import { accept, detailText, giftText } from '@/domain/limits';
+import type { Detail } from '@/domain/model';
 import type { Sql } from './database';
 import { insertAll, touchPerson } from './fragments';
+import { putRowBack, removeRow, type RemovedRow } from './removals';
 
 /** The two kinds of one-line entry on a person, by the name of their table. */
 export const JOTTING_RULES = { detail: detailText, giftIdea: giftText };
 export type JottingKind = keyof typeof JOTTING_RULES;
+
+/** Only a gift idea has `done`. */
+export type Jotting = Detail & { done?: boolean };
+
+/** Newest first. */
+export async function listJottings(
+  sql: Sql,
+  kind: JottingKind,
+  personId: string,
+  limit: number,
+): Promise<Jotting[]> {
+  const query = `SELECT * FROM ${kind} WHERE personId = ? ORDER BY rowid DESC LIMIT ?`;
+  const rows = await sql.all<Jotting>(query, personId, limit);
+  return rows.map(({ id, text, done }) =>
+    kind === 'detail' ? { id, text } : { id, text, done: Boolean(done) },
+  );
+}
 
 export async function addJotting(
   sql: Sql,
@@ -34,9 +53,14 @@ export async function deleteJotting(
   kind: JottingKind,
   personId: string,
   id: string,
-): Promise<void> {
-  await sql.run(`DELETE FROM ${kind} WHERE id = ? AND personId = ?`, id, personId);
+): Promise<RemovedRow | null> {
   await touchPerson(sql, personId);
+  return removeRow(sql, kind, 'id = ? AND personId = ?', id, personId);
+}
+
+export async function restoreJotting(sql: Sql, personId: string, removed: RemovedRow): Promise<void> {
+  await touchPerson(sql, personId);
+  await putRowBack(sql, removed);
 }
 
 export async function setGiftDone(sql: Sql, personId: string, id: string, done: boolean): Promise<void> {

@@ -3,7 +3,9 @@ import * as captureDrafts from './captureDrafts';
 import * as circle from './circle';
 import type { Database, Sql } from './database';
 import { createDraftKeeper, getDraft, type KeepDraft } from './drafts';
+import * as entries from './entries';
 import { namesIn } from './footprint';
+import * as friends from './friends';
 import * as gatherings from './gatherings';
 import * as jottings from './jottings';
 import * as meetings from './meetings';
@@ -14,7 +16,9 @@ import * as people from './people';
 import * as peopleList from './peopleList';
 import * as places from './places';
 import * as preferences from './preferences';
+import * as profile from './profile';
 import * as search from './search';
+import * as tags from './tags';
 import * as whole from './wholeNotebook';
 
 type Operation = (sql: Sql, ...args: never[]) => Promise<unknown>;
@@ -27,7 +31,11 @@ type Bound<Operations> = {
 const READS = {
   listPeople: peopleList.listPeople,
   getPerson: people.getPerson,
-  getProfile: people.getProfile,
+  getProfile: profile.getProfile,
+  getEditable: profile.getEditable,
+  listEntries: entries.listEntries,
+  listTags: tags.listTags,
+  listKnownTags: tags.listKnownTags,
   listPhotoNames: people.listPhotoNames,
   findMetBefore: metBefore.findMetBefore,
   canUndoCapture: capture.canUndoCapture,
@@ -50,7 +58,7 @@ const READS = {
   getPlace: places.getPlace,
   getPlaceNamed: places.getPlaceNamed,
   listRegulars: places.listRegulars,
-  listCircle: circle.listCircle,
+  listCircle: friends.listCircle,
   openNote: notes.openNote,
   findPeople: search.findPeople,
   search: search.search,
@@ -77,13 +85,17 @@ const WRITES = {
   restoreMeetings: meetings.restoreMeetings,
   mergeInto: merge.mergeInto,
   editPerson: people.editPerson,
-  setTags: people.setTags,
+  setTags: tags.setTags,
+  saveTag: tags.saveTag,
+  deleteTag: tags.deleteTag,
+  restoreTag: tags.restoreTag,
   setPhoto: people.setPhoto,
   setContactId: people.setContactId,
   deletePerson: people.deletePerson,
   addJotting: jottings.addJotting,
   editJotting: jottings.editJotting,
   deleteJotting: jottings.deleteJotting,
+  restoreJotting: jottings.restoreJotting,
   setGiftDone: jottings.setGiftDone,
   saveNote: notes.saveNote,
   deleteNote: notes.deleteNote,
@@ -91,6 +103,7 @@ const WRITES = {
   logConnect: circle.logConnect,
   editConnect: circle.editConnect,
   deleteConnect: circle.deleteConnect,
+  restoreConnect: circle.restoreConnect,
   saveCard: preferences.saveCard,
   setReminderSettings: preferences.setReminderSettings,
   keepTimetable: preferences.keepTimetable,
@@ -116,11 +129,11 @@ function bind<Operations extends Record<string, Operation>>(
   operations: Operations,
   run: (task: (sql: Sql) => Promise<unknown>, name: string) => Promise<unknown>,
 ): Bound<Operations> {
-  const entries = Object.entries(operations).map(([name, operation]) => [
+  const bound = Object.entries(operations).map(([name, operation]) => [
     name,
     (...args: never[]) => run((sql) => operation(sql, ...args), name),
   ]);
-  return Object.fromEntries(entries) as Bound<Operations>;
+  return Object.fromEntries(bound) as Bound<Operations>;
 }
 
 export function createNotebook(database: Database): Notebook {

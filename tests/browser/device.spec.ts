@@ -1,5 +1,5 @@
 import { expect, STAND_INS, test } from '../support/browserTest';
-import { backToList, edit, meet, meetOverdueFriend, scanCard } from '../support/errands';
+import { backToList, chooseMonth, edit, meet, meetOverdueFriend, scanCard } from '../support/errands';
 
 const script = (page, standIns) => page.addInitScript((given) => void (window.standIns = given), standIns);
 
@@ -37,7 +37,7 @@ test.describe('on a phone’s stand-ins', () => {
     for (const day of ['12', '13', '14']) {
       await edit(app, async () => {
         await app.field('Day').fill(day);
-        if (day === '12') await app.choose('May');
+        if (day === '12') await chooseMonth(app, 'May');
       });
     }
     await backToList(app);

@@ -173,6 +173,7 @@ test('filing can be corrected after the gathering has ended', async ({ app, page
   await app.field('Find or add a place').fill('Gym');
   await app.tap('Add Gym');
   await expect(app.row('Gym')).toBeVisible();
+  await app.tap('Change where you met');
   for (const name of ['Wedding', 'Gym']) {
     await app.tap(`Remove from ${name}`);
     await expect(app.row(name)).toBeHidden();

@@ -100,6 +100,7 @@ describe('12. Airplane mode: with no network', () => {
     await press('Save to contacts');
     await edit(async () => {
       await type('Day', '14');
+      await press(/^Birthday/);
       await choose('May');
     });
     await press('Save to contacts');

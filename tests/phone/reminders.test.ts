@@ -50,6 +50,7 @@ test('a birthday notice that launches the app opens that person, and only once',
   await press('Add to circle');
   await edit(async () => {
     await type('Day', '14');
+    await press(/^Birthday/);
     await choose('May');
   });
   await letRemindersSettle();

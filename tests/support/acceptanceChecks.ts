@@ -3,6 +3,7 @@ import { strFromU8, unzipSync } from 'fflate';
 import {
   backToList,
   choosePhoto,
+  chooseMonth,
   edit,
   exportZip,
   logConnect,
@@ -115,7 +116,7 @@ export const CHECKS = [
       await expect(app.text('Added Ana to your contacts')).toBeVisible();
       await edit(app, async () => {
         await app.field('Day').fill('14');
-        await app.choose('May');
+        await chooseMonth(app, 'May');
       });
       await app.tap('Save to contacts');
       await expect(app.text('Updated Ana in your contacts')).toBeVisible();

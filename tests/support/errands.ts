@@ -49,6 +49,12 @@ export async function edit(app, change) {
   await app.save();
 }
 
+/** In Edit. */
+export async function chooseMonth(app, month) {
+  await app.row('Birthday').click();
+  await app.choose(month);
+}
+
 export async function logConnect(app, type, daysAgo = 0, stuck = '') {
   await app.tap('Log connect');
   await app.choose(type);

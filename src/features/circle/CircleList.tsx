@@ -1,22 +1,21 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { TabHeader } from '@/components/Header';
 import { Notice } from '@/components/Notice';
 import { ListPage } from '@/components/Page';
 import { Row, RowGroup } from '@/components/Row';
 import type { ListProps } from '@/components/SplitView';
-import { Status, type Dot } from '@/components/Status';
-import { showNextBirthday } from '@/domain/birthdays';
-import { rankCircle, type CircleStatus } from '@/domain/circle';
-import { PersonAvatar } from '@/entities/people/PersonRow';
+import { rankCircle } from '@/domain/circle';
+import { ConnectSheet } from '@/entities/people/ConnectSheet';
 import { useToday } from '@/state/useClock';
 import { useLive } from '@/state/useLive';
 import { useNotificationAccess } from '@/state/useNotificationAccess';
-
-const DOTS: Record<CircleStatus, Dot> = { due: 'amberDot', 'coming up': 'violetDot', recent: 'greenDot' };
+import { ComingBirthdays } from './ComingBirthdays';
+import { FriendRow } from './FriendRow';
 
 export function CircleList({ selectedId, onOpen }: ListProps): ReactNode {
-  const members = useLive('listCircle');
   const today = useToday();
+  const members = useLive('listCircle', today);
+  const [loggingId, setLoggingId] = useState<string | null>(null);
   const access = useNotificationAccess();
   const missesReminders =
     access.status === 'denied' ||
@@ -26,22 +25,20 @@ export function CircleList({ selectedId, onOpen }: ListProps): ReactNode {
     <ListPage
       live={members}
       items={ranked}
-      renderRow={(member) => (
-        <Row
-          title={member.name}
-          subtitle={showNextBirthday(member, today)}
-          leading={<PersonAvatar person={member} />}
-          isSelected={member.id === selectedId}
-          onPress={() => onOpen(member.id)}
-        >
-          <Status dot={DOTS[member.status]} label={member.status} />
-        </Row>
+      renderRow={(friend) => (
+        <FriendRow
+          friend={friend}
+          today={today}
+          isSelected={friend.id === selectedId}
+          onPress={() => onOpen(friend.id)}
+          onLog={() => setLoggingId(friend.id)}
+        />
       )}
       empty={
         <Notice
           icon="heart-outline"
           title="Your circle is for the people you want to keep close."
-          body="Open someone from People and tap “Add to circle”. You’ll get a gentle nudge when it has been a while."
+          body="Open someone from People and tap the heart, “Add to circle”. You’ll get a gentle nudge when it has been a while."
         />
       }
     >
@@ -56,6 +53,10 @@ export function CircleList({ selectedId, onOpen }: ListProps): ReactNode {
             onPress={access.allow}
           />
         </RowGroup>
+      )}
+      <ComingBirthdays friends={members.data ?? []} today={today} onOpen={onOpen} />
+      {loggingId && (
+        <ConnectSheet personId={loggingId} initialType="call" onClose={() => setLoggingId(null)} />
       )}
     </ListPage>
   );

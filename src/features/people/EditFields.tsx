@@ -2,41 +2,26 @@ import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { View } from 'react-native';
 import { RoundButton } from '@/components/Button';
-import { Chip, Chips, Choices, RemovableChip } from '@/components/Chip';
+import { Chip, Chips, RemovableChip } from '@/components/Chip';
 import { FormField } from '@/components/Field';
-import { Section } from '@/components/Section';
-import { monthName } from '@/domain/birthdays';
+import { Text } from '@/components/Text';
+import { TickRow } from '@/components/TickRow';
 import { RHYTHMS } from '@/domain/circle';
 import { tagLabel } from '@/domain/limits';
 import type { PersonForm } from '@/domain/personForm';
 import { uniqueKey } from '@/domain/text';
-import { space } from '@/theme/tokens';
+import { ChoosePlace } from '@/entities/places/ChoosePlace';
+import { ON_PAGE } from '@/storage/profile';
+import { TagSuggestions } from './TagSheet';
 
 interface Props {
   control: Control<PersonForm>;
 }
 
-const MONTHS = Array.from({ length: 12 }, (_, index) => ({
-  value: String(index + 1),
-  label: monthName(index + 1).slice(0, 3),
-}));
-
-export function BirthdayFields({ control }: Props): ReactNode {
-  const month = useController({ control, name: 'birthdayMonth', rules: { deps: 'birthdayDay' } }).field;
-  return (
-    <Section label="Birthday">
-      <View style={{ gap: space.sm }}>
-        <FormField control={control} name="birthdayDay" label="Day" inputMode="numeric" />
-        <Choices
-          label="Month"
-          options={MONTHS}
-          value={month.value}
-          onChange={(value) => month.onChange(value === month.value ? '' : value)}
-        />
-        <FormField control={control} name="birthdayYear" label="Year (optional)" inputMode="numeric" />
-      </View>
-    </Section>
-  );
+/** Only the newest few get a chip. The rest are kept as they are. */
+function Others({ of }: { of: unknown[] }): ReactNode {
+  const count = of.length - ON_PAGE;
+  return count > 0 && <Text face="caption" tone="textSoft">{`and ${count.toLocaleString('en')} more`}</Text>;
 }
 
 export function TagFields({ control }: Props): ReactNode {
@@ -45,65 +30,95 @@ export function TagFields({ control }: Props): ReactNode {
   const label = tagLabel.safeParse(typed.value).data;
   const without = (tag: string): string[] =>
     tags.value.filter((other) => uniqueKey(other) !== uniqueKey(tag));
-  function add(): void {
-    if (!label) return;
-    tags.onChange([...without(label), label]);
+  function add(tag: string | undefined): void {
+    if (!tag) return;
+    tags.onChange([...without(tag), tag]);
     typed.onChange('');
   }
   return (
-    <Section label="Common ground">
-      <Chips>
-        {tags.value.map((tag) => (
-          <RemovableChip key={tag} label={tag} onRemove={() => tags.onChange(without(tag))} />
-        ))}
-      </Chips>
+    <View>
       <FormField
+        isCompact
         control={control}
         name="newTag"
         label="Something you share"
-        onSubmitEditing={add}
-        accessory={<RoundButton label="Add tag" icon="add" kind="bare" disabled={!label} onPress={add} />}
+        onSubmitEditing={() => add(label)}
+        accessory={
+          <RoundButton label="Add tag" icon="add" kind="bare" disabled={!label} onPress={() => add(label)} />
+        }
       />
-    </Section>
+      {!!label && <TagSuggestions held={tags.value} typed={label} onPick={add} />}
+      <Chips>
+        {tags.value.slice(-ON_PAGE).map((tag) => (
+          <RemovableChip key={tag} label={tag} onRemove={() => tags.onChange(without(tag))} />
+        ))}
+        <Others of={tags.value} />
+      </Chips>
+    </View>
   );
 }
 
-const CUSTOM = 'custom';
-const RHYTHM_OPTIONS = [
-  ...RHYTHMS.map(({ days, label }) => ({ value: String(days), label })),
-  { value: CUSTOM, label: 'Custom' },
-];
+export function PlaceFields({ control }: Props): ReactNode {
+  const places = useController({ control, name: 'places' }).field;
+  const without = (name: string): typeof places.value =>
+    places.value.filter((place) => uniqueKey(place.name) !== uniqueKey(name));
+  return (
+    <Chips>
+      {places.value.slice(-ON_PAGE).map(({ name }) => (
+        <RemovableChip
+          key={name}
+          icon="location-outline"
+          label={name}
+          onRemove={() => places.onChange(without(name))}
+        />
+      ))}
+      <Others of={places.value} />
+      <ChoosePlace onPick={(place) => places.onChange([...without(place.name), place])} />
+    </Chips>
+  );
+}
 
 export function RhythmFields({ control }: Props): ReactNode {
   const inCircle = useController({ control, name: 'inCircle' }).field;
   const rhythm = useController({ control, name: 'rhythmDays' }).field;
-  const [isCustom, setIsCustom] = useState(!RHYTHM_OPTIONS.some(({ value }) => value === rhythm.value));
+  const [wantsCustom, setWantsCustom] = useState(false);
+  const isCustom = wantsCustom || !RHYTHMS.some(({ days }) => String(days) === rhythm.value);
+  const option = (label: string, isOn: boolean, days?: number): ReactNode => (
+    <Chip
+      key={label}
+      role="radio"
+      aria-checked={isOn}
+      isOn={isOn}
+      label={label}
+      onPress={() => {
+        setWantsCustom(days === undefined);
+        if (days) rhythm.onChange(String(days));
+      }}
+    />
+  );
   return (
-    <Section label="Circle">
-      <Chips>
-        <Chip
-          role="checkbox"
-          aria-checked={inCircle.value}
-          isOn={inCircle.value}
-          icon={inCircle.value ? 'heart' : 'heart-outline'}
-          label="In my circle"
-          onPress={() => inCircle.onChange(!inCircle.value)}
-        />
-      </Chips>
+    <View>
+      <TickRow title="In my circle" isTicked={inCircle.value} onChange={inCircle.onChange} />
       {inCircle.value && (
-        <Choices
-          label="Rhythm"
-          options={RHYTHM_OPTIONS}
-          value={isCustom ? CUSTOM : rhythm.value}
-          onChange={(value) => {
-            setIsCustom(value === CUSTOM);
-            if (value !== CUSTOM) rhythm.onChange(value);
-          }}
-        />
+        <View role="radiogroup" aria-label="Rhythm">
+          <Chips>
+            {RHYTHMS.map(({ days, label }) =>
+              option(label, !isCustom && String(days) === rhythm.value, days),
+            )}
+            {option('Custom', isCustom)}
+          </Chips>
+        </View>
       )}
       {inCircle.value && isCustom && (
-        <FormField control={control} name="rhythmDays" label="Days between connects" inputMode="numeric" />
+        <FormField
+          isCompact
+          control={control}
+          name="rhythmDays"
+          label="Days between connects"
+          inputMode="numeric"
+          onFocus={() => setWantsCustom(true)}
+        />
       )}
-    </Section>
+    </View>
   );
 }

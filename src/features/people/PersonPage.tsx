@@ -1,28 +1,32 @@
 import { useState, type ReactNode } from 'react';
-import { Button, RoundButton } from '@/components/Button';
+import { StyleSheet, View } from 'react-native';
+import { Button, ButtonRow, RoundButton } from '@/components/Button';
 import { InnerHeader } from '@/components/Header';
 import { Found, Page } from '@/components/Page';
 import { usePane } from '@/components/pane';
 import { useDeletion } from '@/components/useDeletion';
+import type { CalendarDate } from '@/domain/model';
+import { contacts } from '@/services/contacts';
 import { useNotebook } from '@/state/NotebookProvider';
 import { replacePhoto } from '@/state/photoKeeping';
+import { useToday } from '@/state/useClock';
 import { useLive } from '@/state/useLive';
-import type { Profile } from '@/storage/people';
-import { ConnectHistory } from './ConnectHistory';
+import type { Profile } from '@/storage/profile';
+import { space } from '@/theme/tokens';
+import { ContactChip } from './ContactChip';
 import { EditSheet } from './EditSheet';
-import { FilingSections } from './FilingSections';
-import { JottingSection } from './JottingSection';
+import { EntrySheet, type Entry } from './EntrySheet';
 import { MergeSheet } from './MergeSheet';
-import { NoteSection } from './NoteSection';
-import { PersonCard } from './PersonCard';
-import { TagSection } from './TagSection';
+import { PersonActions } from './PersonActions';
+import { PersonHero } from './PersonHero';
+import { PersonLists } from './PersonLists';
 
-function Person({ person }: { person: Profile }): ReactNode {
+function Person({ person, today }: { person: Profile; today: CalendarDate }): ReactNode {
   const notebook = useNotebook();
   const confirmDeletion = useDeletion();
   const { leave } = usePane();
-  const [isEditing, setIsEditing] = useState(false);
-  const [isMerging, setIsMerging] = useState(false);
+  const [open, setOpen] = useState<Entry | 'edit' | 'merge' | null>(null);
+  const close = (): void => setOpen(null);
   const remove = (): Promise<void> =>
     confirmDeletion(
       `Delete ${person.name}?`,
@@ -30,31 +34,43 @@ function Person({ person }: { person: Profile }): ReactNode {
       () => replacePhoto(person.photoUri, null, () => notebook.deletePerson(person.id).then(leave)),
     );
   return (
-    <Page>
+    <Page fills>
       <InnerHeader
         label={person.inCircle ? 'In your circle' : 'Person'}
         title={person.name}
-        action={<RoundButton label="Edit" icon="create-outline" onPress={() => setIsEditing(true)} />}
+        action={<RoundButton label="Edit" icon="create-outline" onPress={() => setOpen('edit')} />}
       />
-      <PersonCard person={person} />
-      <JottingSection kind="detail" personId={person.id} jottings={person.details} />
-      <NoteSection person={person} />
-      <TagSection person={person} />
-      <JottingSection kind="giftIdea" personId={person.id} jottings={person.gifts} />
-      <FilingSections person={person} />
-      <ConnectHistory person={person} />
-      <Button label="Same person as…" icon="git-merge-outline" onPress={() => setIsMerging(true)} />
-      <Button label="Delete person" icon="trash-outline" kind="danger" onPress={remove} />
-      {isEditing && <EditSheet person={person} onClose={() => setIsEditing(false)} />}
-      {isMerging && <MergeSheet person={person} onClose={() => setIsMerging(false)} />}
+      <PersonHero person={person} today={today} onOpen={setOpen} />
+      <PersonActions person={person} onLog={() => setOpen({ kind: 'connect' })} />
+      <PersonLists person={person} today={today} onOpen={setOpen} />
+      <View style={styles.foot}>
+        {contacts.isSupported && (
+          <View style={styles.centred}>
+            <ContactChip person={person} />
+          </View>
+        )}
+        <ButtonRow>
+          <Button label="Same person as…" kind="bare" onPress={() => setOpen('merge')} />
+          <Button label="Delete person" kind="bare" onPress={remove} />
+        </ButtonRow>
+      </View>
+      {open === 'edit' && <EditSheet id={person.id} onClose={close} />}
+      {open === 'merge' && <MergeSheet person={person} onClose={close} />}
+      {open && typeof open === 'object' && <EntrySheet personId={person.id} entry={open} onClose={close} />}
     </Page>
   );
 }
 
 export function PersonPage({ id }: { id: string }): ReactNode {
+  const today = useToday();
   return (
-    <Found live={useLive('getProfile', id)} what="person">
-      {(person) => <Person person={person} />}
+    <Found live={useLive('getProfile', id, today)} what="person">
+      {(person) => <Person person={person} today={today} />}
     </Found>
   );
 }
+
+const styles = StyleSheet.create({
+  foot: { marginTop: 'auto', paddingTop: space.lg, gap: space.xs },
+  centred: { alignItems: 'center' },
+});

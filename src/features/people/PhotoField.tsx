@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Announcement } from '@/components/Announcement';
 import { Avatar } from '@/components/Avatar';
+import { RoundButton } from '@/components/Button';
 import { Chip, Chips } from '@/components/Chip';
 import type { Person } from '@/domain/model';
 import { PersonAvatar } from '@/entities/people/PersonRow';
@@ -27,7 +28,7 @@ interface Props {
   onChoose(choice: PhotoChoice): void;
 }
 
-const SIZE = 72;
+const SIZE = 52;
 
 export function PhotoField({ person, choice, onChoose }: Props): ReactNode {
   const { submit, problem } = useSubmit();
@@ -45,10 +46,15 @@ export function PhotoField({ person, choice, onChoose }: Props): ReactNode {
       )}
       <View style={styles.actions}>
         <Chips>
-          <Chip icon="camera-outline" label="Take photo" onPress={() => pick('camera')} />
           <Chip icon="image-outline" label="Choose photo" onPress={() => pick('library')} />
+          <RoundButton icon="camera-outline" label="Take photo" kind="bare" onPress={() => pick('camera')} />
           {!!(choice ? choice.uri : person.photoUri) && (
-            <Chip icon="close" label="Remove photo" onPress={() => onChoose({ uri: null })} />
+            <RoundButton
+              icon="trash-outline"
+              label="Remove photo"
+              kind="bare"
+              onPress={() => onChoose({ uri: null })}
+            />
           )}
         </Chips>
         <Announcement message={problem} isError />

@@ -15,7 +15,7 @@ export function usePhotoRecovery(): void {
     attempt(async () => {
       const photo = await recoverPhoto();
       if (!photo) return;
-      const person = await notebook.getProfile(photo.personId);
+      const person = await notebook.getPerson(photo.personId);
       if (
         person &&
         (await ask({ title: `Use the photo you just took for ${person.name}?`, yes: 'Use photo' }))
