@@ -52,9 +52,9 @@ export function soundGap(one: string, other: string): number | null {
 export function nicknamesOf(name: string): string[] {
   if (!isLatin(name)) return [];
   const found: string[] = [];
-  for (const { index } of NICKNAME_TABLE.matchAll(new RegExp(`\\b${name}\\b`, 'g'))) {
-    const start =
-      Math.max(NICKNAME_TABLE.lastIndexOf(' ', index), NICKNAME_TABLE.lastIndexOf('\n', index)) + 1;
+  for (let at = NICKNAME_TABLE.indexOf(name); at >= 0; at = NICKNAME_TABLE.indexOf(name, at + 1)) {
+    if (/[a-z]/.test(NICKNAME_TABLE.charAt(at - 1) + NICKNAME_TABLE.charAt(at + name.length))) continue;
+    const start = Math.max(NICKNAME_TABLE.lastIndexOf(' ', at), NICKNAME_TABLE.lastIndexOf('\n', at)) + 1;
     const [full = '', ...short] = /^\S+/.exec(NICKNAME_TABLE.slice(start))?.[0].split(/[:,]/) ?? [];
     found.push(...(full === name ? short : [full]));
   }

@@ -79,10 +79,13 @@ function mark({ typed, isOptional, matches: all }: Clue, { holdersOf, owners, la
   return { typed, matches: priced.map(({ match }) => match), costs, person, name, note, noteOfPerson };
 }
 
-/** The cheapest rows, and of equals the newest. */
-function cheapest(last: number, limit: number, costOfRow: (seq: number) => number): number[] {
+/** Of the rows that a list of marks has, the cheapest, and of equals the newest. */
+function cheapest(lists: Int32Array[], limit: number, costOfRow: (seq: number) => number): number[] {
+  const candidates = new Uint8Array(lists[0]?.length ?? 0);
+  for (const list of lists)
+    for (let seq = list.length - 1; seq > 0; seq--) if (list[seq] !== 0) candidates[seq] = 1;
   const byCost = new Map<number, number[]>();
-  for (let seq = last; seq > 0; seq--) {
+  for (let seq = candidates.lastIndexOf(1); seq > 0; seq = candidates.lastIndexOf(1, seq - 1)) {
     const cost = costOfRow(seq);
     if (cost === Infinity) continue;
     const equals = byCost.get(cost);
@@ -110,9 +113,10 @@ export interface Ranking {
 
 /** A note fits if it holds a clue, and it or its person's name holds each of the others. */
 export function rank(clues: Clue[], holdings: Holdings, limits: Record<keyof Ranking, number>): Ranking {
-  if (clues.length === 0) return { people: [], notes: [] };
-  const { owners, lastPerson } = holdings;
+  const { owners } = holdings;
   const marked = clues.map((clue) => mark(clue, holdings));
+  const required = marked[clues.findIndex(({ isOptional }) => !isOptional)];
+  if (!required) return { people: [], notes: [] };
 
   function costOfPerson(seq: number): number {
     let total = 0;
@@ -142,17 +146,19 @@ export function rank(clues: Clue[], holdings: Holdings, limits: Record<keyof Ran
   }
 
   return {
-    people: cheapest(lastPerson, limits.people, costOfPerson).map((seq) => ({
+    people: cheapest([required.person], limits.people, costOfPerson).map((seq) => ({
       seq,
       evidence: marked.flatMap((marks) => evidenceAt(marks, marks.person[seq], marks.noteOfPerson[seq])),
     })),
-    notes: cheapest(limits.notes > 0 ? owners.length - 1 : 0, limits.notes, costOfNote).map((seq) => ({
-      seq,
-      evidence: marked.flatMap((marks) =>
-        isInNote(marks, seq)
-          ? evidenceAt(marks, marks.note[seq], seq)
-          : evidenceAt(marks, marks.name[owners[seq] ?? 0]),
-      ),
-    })),
+    notes: cheapest(limits.notes > 0 ? marked.map(({ note }) => note) : [], limits.notes, costOfNote).map(
+      (seq) => ({
+        seq,
+        evidence: marked.flatMap((marks) =>
+          isInNote(marks, seq)
+            ? evidenceAt(marks, marks.note[seq], seq)
+            : evidenceAt(marks, marks.name[owners[seq] ?? 0]),
+        ),
+      }),
+    ),
   };
 }

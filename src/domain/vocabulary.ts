@@ -5,7 +5,7 @@ import { holdsDigits } from './phoneDigits';
 /** The words of names, of all else that is said about a person, of notes and of phone numbers are kept apart. */
 export type Shelf = 'name' | 'about' | 'note' | 'phone';
 
-/** A shelf's words as one text, which is searched as it is. Each is on its own line, followed by its `soundSuffix`. */
+/** A shelf's words as one text, which is searched as it is. Each is on its own line, in order, with its `soundSuffix`. */
 export type Vocabulary = string;
 
 export type Fit = 'whole' | 'start' | 'inside' | 'form' | 'sound' | 'nickname' | 'slip';
@@ -24,16 +24,39 @@ export function soundSuffix(shelf: Shelf, word: string): string {
   return shelf === 'name' ? `${['', ...soundKeys(word)].join(' ')} ` : '';
 }
 
-/** The words of the lines that hold the piece, which may begin with a line break to mean the start of a word. */
-function wordsWith(vocabulary: Vocabulary, piece: string): string[] {
-  const words: string[] = [];
+function wordOf(line: string): string {
+  const space = line.indexOf(' ');
+  return space < 0 ? line : line.slice(0, space);
+}
+
+function linesWith(vocabulary: Vocabulary, piece: string): string[] {
+  const lines: string[] = [];
   for (let at = vocabulary.indexOf(piece); at >= 0;) {
-    const end = vocabulary.indexOf('\n', at + 1);
-    if (end < 0) break;
-    const line = vocabulary.slice(vocabulary.lastIndexOf('\n', at) + 1, end);
-    const space = line.indexOf(' ');
-    words.push(space < 0 ? line : line.slice(0, space));
+    const end = vocabulary.indexOf('\n', at);
+    lines.push(vocabulary.slice(vocabulary.lastIndexOf('\n', at) + 1, end));
     at = vocabulary.indexOf(piece, end);
+  }
+  return lines;
+}
+
+const wordsWith = (vocabulary: Vocabulary, piece: string): string[] =>
+  linesWith(vocabulary, piece).map(wordOf);
+
+function wordsStarting(vocabulary: Vocabulary, start: string): string[] {
+  // SQLite and JavaScript agree on the order of all characters below these.
+  if (/[\ud800-\uffff]/.test(start))
+    return wordsWith(vocabulary, start).filter((word) => word.startsWith(start));
+  let [low, high] = [1, vocabulary.length];
+  while (low < high) {
+    const line = vocabulary.lastIndexOf('\n', ((low + high) >> 1) - 1) + 1;
+    if (vocabulary.slice(line, line + start.length) < start) low = vocabulary.indexOf('\n', line) + 1;
+    else high = line;
+  }
+  const words: string[] = [];
+  while (vocabulary.startsWith(start, low)) {
+    const end = vocabulary.indexOf('\n', low);
+    words.push(wordOf(vocabulary.slice(low, end)));
+    low = end + 1;
   }
   return words;
 }
@@ -42,7 +65,7 @@ function wordsWith(vocabulary: Vocabulary, piece: string): string[] {
 const isUnspaced = (word: string): boolean => /^[\u0e00-\u0eff\u2e80-\ud7ff]/.test(word);
 
 export function matchStarts(shelf: Shelf, vocabulary: Vocabulary, typed: string): Match[] {
-  return wordsWith(vocabulary, isUnspaced(typed) ? typed : `\n${typed}`).map((word) => ({
+  return (isUnspaced(typed) ? wordsWith : wordsStarting)(vocabulary, typed).map((word) => ({
     shelf,
     word,
     fit: word === typed ? 'whole' : 'start',
@@ -59,13 +82,14 @@ export function matchAnywhere(shelf: Shelf, vocabulary: Vocabulary, typed: strin
 
 export function matchByEar(names: Vocabulary, typed: string): Match[] {
   const shelf = 'name';
-  const sounds = [...new Set(soundKeys(typed).flatMap((key) => wordsWith(names, ` ${key} `)))].flatMap(
-    (word): Match[] => {
-      const gap = soundGap(typed, word);
-      return gap === null ? [] : [{ shelf, word, fit: 'sound', gap }];
-    },
+  const lines = soundKeys(typed).flatMap((key) =>
+    linesWith(names, `${key} `).filter((line) => line.includes(` ${key} `)),
   );
-  const nicknames = nicknamesOf(typed).filter((word) => names.includes(`\n${word} `));
+  const sounds = [...new Set(lines.map(wordOf))].flatMap((word): Match[] => {
+    const gap = soundGap(typed, word);
+    return gap === null ? [] : [{ shelf, word, fit: 'sound', gap }];
+  });
+  const nicknames = nicknamesOf(typed).filter((word) => wordsStarting(names, `${word} `).length > 0);
   return [...sounds, ...nicknames.map((word): Match => ({ shelf, word, fit: 'nickname' }))];
 }
 
@@ -75,7 +99,7 @@ export function matchForms(shelf: Shelf, vocabulary: Vocabulary, typed: string):
   const stem = stemOf(typed);
   if (stem.length < SHORTEST_STEM) return [];
   // A stem's last letter may not be the word's: "baking" has "bake", and "pony" has "poni".
-  return wordsWith(vocabulary, `\n${stem.replace(/[ei]$/, '')}`)
+  return wordsStarting(vocabulary, stem.replace(/[ei]$/, ''))
     .filter((word) => stemOf(word) === stem)
     .map((word) => ({ shelf, word, fit: 'form' }));
 }
@@ -85,7 +109,7 @@ export function matchSlips(shelf: Shelf, vocabulary: Vocabulary, typed: string):
   // One slip leaves whole either what is before the middle letter or what is after it.
   const middle = typed.length >> 1;
   const ending = `${typed.slice(middle + 1)}${shelf === 'name' ? ' ' : '\n'}`;
-  return [...wordsWith(vocabulary, `\n${typed.slice(0, middle)}`), ...wordsWith(vocabulary, ending)]
+  return [...wordsStarting(vocabulary, typed.slice(0, middle)), ...wordsWith(vocabulary, ending)]
     .filter((word) => isOneSlip(typed, word))
     .map((word) => ({ shelf, word, fit: 'slip' }));
 }

@@ -32,21 +32,24 @@ type Stale = { seq: number; text: string | null } & (
   | { kind: 'place' | 'gathering' }
 );
 
-const staleRows = (kind: Stale['kind'], fields: string, joins = ''): string =>
-  `SELECT json_object('kind', '${kind}', 'seq', staleText.seq, ${fields}) AS entry FROM staleText
-   LEFT JOIN ${kind} ON ${kind}.rowid = staleText.seq ${joins} WHERE staleText.kind = '${kind}'`;
+function staleRows(kind: Stale['kind'], fields: string, indexed: string = kind): string {
+  return `SELECT json_object('kind', '${kind}', 'seq', staleText.seq, ${fields}) AS entry FROM staleText
+    LEFT JOIN ${kind} ON ${kind}.rowid = staleText.seq
+    ${indexed === kind ? '' : `LEFT JOIN ${indexed} ON ${indexed}.seq = staleText.seq`}
+    WHERE staleText.kind = '${kind}' AND coalesce(${kind}.rowid, ${indexed}.rowid) IS NOT NULL`;
+}
 
 const STALE = [
   staleRows(
     'person',
     `'text', name, 'phone', phone, 'texts', json(${PERSON_TEXTS}), 'filing', json(${PERSON_FILING}),
      'was', json_array(nameWords, aboutWords, phoneWords)`,
-    'LEFT JOIN personSearch ON personSearch.seq = staleText.seq',
+    'personSearch',
   ),
   staleRows(
     'note',
     `'text', body, 'owner', (SELECT seq FROM person WHERE id = personId), 'was', noteWords`,
-    'LEFT JOIN noteSearch ON noteSearch.seq = staleText.seq',
+    'noteSearch',
   ),
   staleRows('place', `'text', name`),
   staleRows('gathering', `'text', name`),
@@ -56,7 +59,7 @@ const STALE = [
 export async function refreshDerivedText(sql: Sql): Promise<void> {
   forgetIndex(sql);
   const stale = (await sql.all<{ entry: string }>(STALE)).map(({ entry }) => JSON.parse(entry) as Stale);
-  if (stale.length === 0) return;
+
   const changes = createWordChanges();
   const rows = { person: [] as object[], note: [] as object[] };
 

@@ -33,7 +33,8 @@ export async function loadVocabularies<Wanted extends Shelf>(
   const missing = shelves.filter((shelf) => vocabularies[shelf] === undefined);
   if (missing.length > 0) {
     const rows = await sql.all<{ wanted: Shelf; lines: string | null }>(
-      `SELECT value AS wanted, (SELECT group_concat(word || sound, char(10)) FROM searchWord WHERE shelf = value) AS lines
+      `SELECT value AS wanted, (SELECT group_concat(line, char(10))
+         FROM (SELECT word || sound AS line FROM searchWord WHERE shelf = value ORDER BY word)) AS lines
        FROM json_each(?)`,
       JSON.stringify(missing),
     );
