@@ -21,6 +21,7 @@ export interface MatchedClues {
   clues: string[];
   /** The words, as they are written, that are only like what was typed. */
   nearWords: string[];
+  isByNameAlone: boolean;
 }
 
 const CLUE_LENGTH = 60;
@@ -85,6 +86,7 @@ export function describeMatch(
       ...notes.map((note) => `Note: ${quote(bodyOf(note), on('note', note), CLUE_LENGTH)}`),
       ...(phone !== null && on('phone').length > 0 ? [phone] : []),
     ],
+    isByNameAlone: evidence.every(({ shelf }) => shelf === 'name'),
     nearWords: evidence
       .filter(({ fit }) => isNearFit(fit))
       .map((each) => asWritten(sourceOf(each), each.word)),

@@ -20,7 +20,7 @@ import { space } from '@/theme/tokens';
 const FIRST_LIMITS: SearchLimits = { people: 9, notes: 6, gatherings: 4, places: 4 };
 
 function remarkOn({ nearWords, clues }: FoundPerson): string {
-  return [...(nearWords.length > 0 ? [`Near match: ${nearWords.join(', ')}`] : []), ...clues].join(' · ');
+  return [...(nearWords.length > 0 ? [`Near match: ${nearWords.join(', ')}`] : []), ...clues].join('\n');
 }
 
 interface Props {
@@ -58,7 +58,9 @@ export function SearchResults({ query, onOpenPerson }: Props): ReactNode {
   }
   // Stephen may be someone new, however like Steven he sounds.
   const isOnlyNear =
-    gatherings.length + places.length === 0 && people.every(({ nearWords }) => nearWords.length > 0);
+    gatherings.length + places.length === 0 &&
+    people.every(({ nearWords }) => nearWords.length > 0) &&
+    people.some(({ isByNameAlone }) => isByNameAlone);
 
   function group(kind: keyof SearchLimits, rows: ReactNode[]): ReactNode {
     const showMore = (): void => setAsked({ query, limits: { ...limits, [kind]: limits[kind] * 3 } });
