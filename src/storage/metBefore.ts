@@ -9,7 +9,7 @@ import { loadHolders, loadVocabularies } from './searchMemory';
 export interface Acquaintance extends PersonSummary {
   metAt: string | null;
   /** Their name is not what was typed, but sounds like it, is a nickname or is only its first part. */
-  isNear?: boolean;
+  isNear: boolean;
 }
 
 /** Everyone with the very name is offered, but only a few whose name starts as typed or is near it. */

@@ -120,6 +120,22 @@ test('a note that is open twice shows the newer text on both pages', async ({ ap
   await expect(app.field('Note')).toHaveValue('Bees and honey');
 });
 
+test('a long note opens at what was searched for', async ({ app }) => {
+  await newNote(app);
+  await app
+    .field('Note')
+    .fill(`${'A line of no interest\n'.repeat(200)}Bakes Sourdough${'\nMore'.repeat(200)}`);
+  await expect.poll(() => notes(app)).toHaveLength(1);
+  const [[id]] = await app.sql('SELECT id FROM note');
+  await app.open(`/note?id=${id}&find=sourdough`);
+  const place = await app.field('Note').evaluate((note) => ({
+    selected: note.value.slice(note.selectionStart, note.selectionEnd),
+    isMidway:
+      note.scrollTop < note.scrollHeight / 2 && note.scrollTop + note.clientHeight >= note.scrollHeight / 2,
+  }));
+  expect(place).toEqual({ selected: 'Sourdough', isMidway: true });
+});
+
 test.describe('the mic', () => {
   test.use(STAND_INS);
 

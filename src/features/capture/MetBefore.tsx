@@ -33,6 +33,7 @@ export function MetBefore({ session: { state, mend } }: { session: CaptureSessio
       photoUri: null,
       detail: null,
       metAt: null,
+      isNear: false,
     });
   const onToggle = ({ id }: Acquaintance): Promise<void> =>
     attempt(async () => {
@@ -61,7 +62,14 @@ export function MetBefore({ session: { state, mend } }: { session: CaptureSessio
         {people.map((person) => (
           <Touchable
             key={person.id}
-            aria-label={[`Met again: ${person.name}`, person.detail, person.metAt].filter(Boolean).join(', ')}
+            aria-label={[
+              `Met again: ${person.name}`,
+              person.isNear && 'a similar name',
+              person.detail,
+              person.metAt,
+            ]
+              .filter(Boolean)
+              .join(', ')}
             isOn={chosen !== null}
             onPress={() => onToggle(person)}
             style={[styles.match, { width }, chosen && styles.chosen]}
@@ -70,6 +78,11 @@ export function MetBefore({ session: { state, mend } }: { session: CaptureSessio
             <View style={styles.words}>
               <Text face="button" tone={tone} numberOfLines={1}>
                 {person.name}
+                {person.isNear && (
+                  <Text face="caption" tone={softTone}>
+                    {'  '}similar
+                  </Text>
+                )}
               </Text>
               {!!clueOf(person) && (
                 <Text face="caption" tone={softTone} numberOfLines={2}>

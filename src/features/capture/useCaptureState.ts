@@ -19,7 +19,8 @@ export interface CaptureStore {
   state: CaptureState;
   /** For handlers that run before the next render, or after the sheet has closed. */
   current(): CaptureState;
-  send(event: CaptureEvent): void;
+  /** A sheet that is about to close need not be drawn again. */
+  send(event: CaptureEvent, redraws?: boolean): void;
   /** Why the draft could not be stored. */
   keepingProblem: string | null;
 }
@@ -33,10 +34,10 @@ export function useCaptureState(start: CaptureStart, getReader: () => Reader): C
   const [keepingProblem, setKeepingProblem] = useState<string | null>(null);
   const latest = useRef(state);
 
-  function send(event: CaptureEvent): void {
+  function send(event: CaptureEvent, redraws = true): void {
     const before = latest.current;
     latest.current = stepCapture(before, event, contextWith(getReader()));
-    setState(latest.current);
+    if (redraws) setState(latest.current);
     for (const [id, draft] of draftChanges(before, latest.current)) {
       notebook.keepDraft('capture', id, draft).then(
         () => setKeepingProblem(null),

@@ -46,9 +46,10 @@ export function useSaving({ current, send }: CaptureStore, dictation: Dictation,
   const reverse = async (undoable: Undoable): Promise<Draft> =>
     undoable.kind === 'saved' ? notebook.undoCapture(undoable.receipt) : undoable.draft;
 
-  async function write(draft: Draft, failure?: string): Promise<boolean> {
+  async function write(draft: Draft, addsAnother: boolean): Promise<boolean> {
+    const failure = addsAnother ? `Couldn’t save ${draft.name.trim()}` : undefined;
     try {
-      send({ type: 'saved', receipt: await notebook.saveCapture(draft) });
+      send({ type: 'saved', receipt: await notebook.saveCapture(draft) }, addsAnother);
       feel('success');
       return true;
     } catch (error) {
@@ -66,8 +67,8 @@ export function useSaving({ current, send }: CaptureStore, dictation: Dictation,
       fields.focus(problemWith(captureForm.shape.name, draft.name) ? 'name' : 'detail');
       return null;
     }
-    send({ type: 'submitted', addsAnother });
-    return (writing.current = write(draft, addsAnother ? `Couldn’t save ${draft.name.trim()}` : undefined));
+    send({ type: 'submitted', addsAnother }, addsAnother);
+    return (writing.current = write(draft, addsAnother));
   }
 
   /** After a run of people, an empty form is no mistake. */

@@ -14,6 +14,7 @@ import { useDictatedText } from '@/components/useDictatedText';
 import { showDate } from '@/domain/calendar';
 import { LIMITS } from '@/domain/limits';
 import { fitChange } from '@/domain/pasting';
+import { locate } from '@/domain/snippet';
 import { useNotebook } from '@/state/NotebookProvider';
 import { useAutosave } from '@/state/useAutosave';
 import { useLive } from '@/state/useLive';
@@ -23,10 +24,13 @@ import { colour, typeface } from '@/theme/tokens';
 /** Text that could not be saved when its page closed, on its way back to that page. */
 const stranded = new Map<string, string>();
 
+/** Long enough for the field to take the focus and scroll there. */
+const MATCH_HELD_MS = 300;
+
 const tellOfCut = (count: number): string =>
   `A note holds ${LIMITS.note.toLocaleString('en')} characters, so the last ${count.toLocaleString('en')} of those you added ${count === 1 ? 'was' : 'were'} left out.`;
 
-function NoteEditor({ note }: { note: OwnedNote }): ReactNode {
+function NoteEditor({ note, find }: { note: OwnedNote; find: string }): ReactNode {
   const { id, personId } = note;
   const notebook = useNotebook();
   const ask = useAsk();
@@ -55,8 +59,18 @@ function NoteEditor({ note }: { note: OwnedNote }): ReactNode {
   );
   useEffect(() => void follow(note.body), [note.body]);
 
+  // A note that search found opens at the match. From then on the cursor is the user's.
+  const [match, setMatch] = useState(() => locate(body, find) ?? undefined);
+  useEffect(() => {
+    if (!match) return;
+    input.current?.focus();
+    const timer = setTimeout(() => setMatch(undefined), MATCH_HELD_MS);
+    return () => clearTimeout(timer);
+  }, [match]);
+
   const [cut, setCut] = useState<string | null>(null);
   const dictated = useDictatedText(body, (changed) => {
+    setMatch(undefined);
     const { text, leftOut } = fitChange(body, changed, LIMITS.note);
     setCut(leftOut > 0 ? tellOfCut(leftOut) : null);
     setBody(text);
@@ -97,6 +111,7 @@ function NoteEditor({ note }: { note: OwnedNote }): ReactNode {
           placeholder="It saves as you write."
           placeholderTextColor={colour.textQuiet}
           {...dictated.inputProps}
+          selection={match}
           style={styles.input}
         />
       </Card>
@@ -105,14 +120,14 @@ function NoteEditor({ note }: { note: OwnedNote }): ReactNode {
 }
 
 export function NoteScreen(): ReactNode {
-  const { id, personId } = useLocalSearchParams();
+  const { id, personId, find = '' } = useLocalSearchParams();
   // An emptied note is deleted, and its page stays open for the same person.
   const [ownerId, setOwnerId] = useState(String(personId));
   const live = useLive('openNote', String(id), ownerId);
   if (live.data && live.data.personId !== ownerId) setOwnerId(live.data.personId);
   return (
     <Found live={live} what="note">
-      {(note) => <NoteEditor key={note.id} note={note} />}
+      {(note) => <NoteEditor key={note.id} note={note} find={String(find)} />}
     </Found>
   );
 }
