@@ -1,20 +1,24 @@
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, Text, View } from 'react-native';
 import { initials } from '@/domain/text';
-import { colour, corner, typeface } from '@/theme/tokens';
+import { colour, corner, TINTS, typeface } from '@/theme/tokens';
 
-const TINTS = [colour.cream, colour.blush, colour.lilac, colour.sky, colour.sage];
+function tintOf(seed: string): string | undefined {
+  const hash = Array.from(seed).reduce((sum, letter) => (sum * 31 + letter.charCodeAt(0)) % 65_521, 0);
+  return TINTS[(hash * 7) % TINTS.length];
+}
 
 interface Props {
   name: string;
+  /** Picks the colour. An id lets two people of one name differ. */
+  seed?: string | undefined;
   uri?: string | null | undefined;
   size?: number | undefined;
 }
 
-export function Avatar({ name, uri, size = 44 }: Props): ReactNode {
-  const tint = TINTS[Array.from(name).reduce((sum, letter) => sum + letter.charCodeAt(0), 0) % TINTS.length];
+export function Avatar({ name, seed = name, uri, size = 44 }: Props): ReactNode {
   return (
-    <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor: tint }]}>
+    <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor: tintOf(seed) }]}>
       {uri ? (
         <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
       ) : (
@@ -35,5 +39,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colour.edge,
   },
-  initials: { fontFamily: typeface.title.fontFamily, color: colour.textSoft },
+  initials: { fontFamily: typeface.title.fontFamily, color: colour.text },
 });

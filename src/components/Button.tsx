@@ -1,6 +1,6 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colour, corner, shadow, size, space } from '@/theme/tokens';
+import { colour, corner, graphiteFill, shadow, size, space } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text, type Tone } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -27,7 +27,7 @@ export function Button({
   ...rest
 }: Props & { icon?: IconName }): ReactNode {
   return (
-    <Touchable {...rest} style={[styles.pill, styles[kind], style]}>
+    <Touchable {...rest} style={[styles.pill, SURFACES[kind], style]}>
       {icon && <Icon name={icon} size={18} tone={TONES[kind]} />}
       <Text face="button" tone={TONES[kind]} centred style={styles.label}>
         {label}
@@ -44,7 +44,7 @@ export function RoundButton({
   ...rest
 }: Props & { icon: IconName }): ReactNode {
   return (
-    <Touchable aria-label={label} {...rest} style={[styles.round, styles[kind], style]}>
+    <Touchable aria-label={label} {...rest} style={[styles.round, SURFACES[kind], style]}>
       <Icon name={icon} size={21} tone={TONES[kind]} />
     </Touchable>
   );
@@ -63,6 +63,18 @@ export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+export const SURFACES = StyleSheet.create({
+  main: { ...graphiteFill, boxShadow: shadow.action },
+  plain: {
+    backgroundColor: colour.raised,
+    borderWidth: 1,
+    borderColor: colour.edge,
+    boxShadow: shadow.control,
+  },
+  bare: {},
+  danger: { backgroundColor: colour.dangerWash, borderWidth: 1, borderColor: colour.edge },
+});
+
 const styles = StyleSheet.create({
   pill: {
     minHeight: size.button,
@@ -74,15 +86,6 @@ const styles = StyleSheet.create({
     borderRadius: corner.panel,
   },
   round: { width: size.touch, height: size.touch, alignItems: 'center', borderRadius: corner.pill },
-  main: { backgroundColor: colour.graphite, boxShadow: shadow.action },
-  plain: {
-    backgroundColor: colour.raised,
-    borderWidth: 1,
-    borderColor: colour.edge,
-    boxShadow: shadow.control,
-  },
-  bare: {},
-  danger: { backgroundColor: colour.dangerWash, borderWidth: 1, borderColor: colour.edge },
   label: { flexShrink: 1, minWidth: 0 },
   cell: { flexGrow: 1, maxWidth: '100%' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },

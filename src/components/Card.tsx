@@ -8,17 +8,17 @@ export function Card({ style, ...rest }: ViewProps): ReactNode {
 
 /** One row's share of a card, so that a long list looks like one card and still draws row by row. */
 export function CardSlice({
-  index,
-  count,
+  isFirst,
+  isLast,
   children,
 }: {
-  index: number;
-  count: number;
+  isFirst: boolean;
+  isLast: boolean;
   children: ReactNode;
 }): ReactNode {
   return (
-    <View style={[styles.slice, index === 0 && styles.first, index === count - 1 && styles.last]}>
-      {index > 0 && <View style={styles.divider} />}
+    <View style={[styles.slice, isFirst && styles.first, isLast && styles.last]}>
+      {!isFirst && <View style={styles.divider} />}
       {children}
     </View>
   );

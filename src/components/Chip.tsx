@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colour, corner, space } from '@/theme/tokens';
+import { colour, corner, graphiteFill, space } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
     borderColor: colour.line,
     backgroundColor: colour.raised,
   },
-  on: { backgroundColor: colour.graphite, borderColor: colour.graphite },
+  on: { ...graphiteFill, borderColor: colour.graphite },
   offer: { backgroundColor: 'transparent', borderStyle: 'dashed', borderColor: colour.textQuiet },
   label: { flexShrink: 1, minWidth: 0 },
 });

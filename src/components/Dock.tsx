@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colour, corner, shadow, size, space, typeface } from '@/theme/tokens';
+import { colour, corner, graphiteFill, shadow, size, space, typeface } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
+import { WashFoot } from './Wash';
 
 interface DockTab {
   label: string;
@@ -21,37 +22,44 @@ interface Props {
 const ACTION_SIZE = 56;
 
 export function Dock({ tabs, actionLabel, onAction }: Props): ReactNode {
-  const { bottom } = useSafeAreaInsets();
+  const bottom = Math.max(useSafeAreaInsets().bottom, space.md);
+  const solidHeight = bottom + size.dock;
   return (
-    <View style={[styles.stage, { bottom: Math.max(bottom, space.md) }]}>
-      <View role="tablist" style={styles.bar}>
-        {tabs.map(({ label, icon, isSelected, onPress }, index) => (
-          <Touchable
-            key={label}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={onPress}
-            style={[
-              styles.tab,
-              isSelected && styles.selected,
-              index === tabs.length / 2 && styles.afterAction,
-            ]}
-          >
-            <Icon name={icon} size={22} tone={isSelected ? 'text' : 'textQuiet'} />
-            <Text allowFontScaling={false} style={[styles.label, isSelected && { color: colour.text }]}>
-              {label}
-            </Text>
-          </Touchable>
-        ))}
+    <>
+      <WashFoot solidHeight={solidHeight} />
+      {/* What has faded out takes no taps either. */}
+      <View collapsable={false} style={[styles.shield, { height: solidHeight }]} />
+      <View style={[styles.stage, { bottom }]}>
+        <View role="tablist" style={styles.bar}>
+          {tabs.map(({ label, icon, isSelected, onPress }, index) => (
+            <Touchable
+              key={label}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={onPress}
+              style={[
+                styles.tab,
+                isSelected && styles.selected,
+                index === tabs.length / 2 && styles.afterAction,
+              ]}
+            >
+              <Icon name={icon} size={22} tone={isSelected ? 'text' : 'textQuiet'} />
+              <Text allowFontScaling={false} style={[styles.label, isSelected && { color: colour.text }]}>
+                {label}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+        <Touchable aria-label={actionLabel} onPress={onAction} style={styles.action}>
+          <Icon name="add" size={30} tone="onGraphite" />
+        </Touchable>
       </View>
-      <Touchable aria-label={actionLabel} onPress={onAction} style={styles.action}>
-        <Icon name="add" size={30} tone="onGraphite" />
-      </Touchable>
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  shield: { position: 'absolute', left: 0, right: 0, bottom: 0 },
   stage: {
     position: 'absolute',
     left: space.lg,
@@ -83,7 +91,7 @@ const styles = StyleSheet.create({
     height: ACTION_SIZE,
     alignItems: 'center',
     borderRadius: corner.pill,
-    backgroundColor: colour.graphite,
+    ...graphiteFill,
     boxShadow: shadow.action,
   },
 });

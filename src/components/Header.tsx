@@ -12,7 +12,8 @@ interface Props {
   title: string;
 }
 
-const LONG_TITLE = 14;
+/** No tab's title is longer, so all four keep the large face. */
+const SHORT_TITLE = 10;
 const LONGEST_BESIDE_BUTTONS = 32;
 /** A generous letter's width in each face. */
 const LETTER = { title: 16, heading: 12 };
@@ -24,9 +25,10 @@ function Header({
   buttons,
 }: Props & { back?: ReactNode; buttons: ReactNode[] }): ReactNode {
   const { width, scale } = useTextRoom();
-  const face = title.length > LONG_TITLE ? 'heading' : 'title';
+
   const buttonCount = [back, ...buttons].filter(Boolean).length;
   const room = width - 2 * space.margin - buttonCount * (size.touch + space.md);
+  const face = title.length * LETTER.title > room && title.length > SHORT_TITLE ? 'heading' : 'title';
   const longestWord = Math.max(...title.split(' ').map(({ length }) => length));
   // A title that would break mid-word, or run to many lines, gets a line of its own.
   const standsBelow =
@@ -63,8 +65,8 @@ const settings = (
   <RoundButton label="Settings" icon="settings-outline" onPress={() => router.push('/settings')} />
 );
 
-export function TabHeader(props: Props): ReactNode {
-  return <Header {...props} buttons={[search, settings]} />;
+export function TabHeader({ hasSearch = true, ...heading }: Props & { hasSearch?: boolean }): ReactNode {
+  return <Header {...heading} buttons={[hasSearch && search, settings]} />;
 }
 
 export function InnerHeader({

@@ -7,12 +7,15 @@ import { Text } from './Text';
 
 interface Props {
   label?: string | null | undefined;
+  isLabelHeading?: boolean;
   /** The one large line. */
   title: string;
   /** The quiet line below it. */
   caption?: string | null | undefined;
   /** A picture: beside the words, or above them when text is large. */
   leading?: ReactNode;
+  /** A small control or mark at the far side. */
+  trailing?: ReactNode;
   children?: ReactNode;
 }
 
@@ -20,21 +23,30 @@ interface Props {
 const LONGEST_LARGE_LINE = 70;
 
 /** The card that a page leads with. */
-export function Hero({ label, title, caption, leading, children }: Props): ReactNode {
-  const { isCramped } = useTextRoom();
+export function Hero({
+  label,
+  isLabelHeading,
+  title,
+  caption,
+  leading,
+  trailing,
+  children,
+}: Props): ReactNode {
+  const isStacked = useTextRoom().isCramped && !!leading;
   return (
     <Card style={styles.card}>
-      <View style={isCramped ? styles.above : styles.beside}>
+      <View style={isStacked ? styles.above : styles.beside}>
         {leading}
-        <View style={[styles.words, isCramped ? styles.wide : styles.fill]}>
+        <View style={[styles.words, isStacked ? styles.wide : styles.fill]}>
           {!!label && (
-            <Text face="label" tone="textSoft">
+            <Text {...(isLabelHeading && { role: 'heading', 'aria-level': 2 })} face="label" tone="textSoft">
               {label}
             </Text>
           )}
           <Text face={title.length > LONGEST_LARGE_LINE ? 'cardTitle' : 'heading'}>{title}</Text>
           {!!caption && <Text tone="textSoft">{caption}</Text>}
         </View>
+        {trailing}
       </View>
       {children}
     </Card>

@@ -1,19 +1,28 @@
-import type { ReactElement, ReactNode } from 'react';
-import { FlatList, Platform, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { useScrollToTop } from 'expo-router';
+import { useCallback, useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
+import {
+  FlatList,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ScrollViewProps,
+  type ViewToken,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Refusal } from '@/domain/refusal';
 import type { Live, Paging } from '@/state/useLive';
 import { size, space } from '@/theme/tokens';
 import { Button } from './Button';
-import { CardSlice } from './Card';
 import { InnerHeader } from './Header';
 import { KeyboardSpace } from './KeyboardSpace';
+import { ListRow, type RowDrawing } from './ListRow';
 import { Notice } from './Notice';
 import { usePane } from './pane';
 
 function useScrolling(): ScrollViewProps {
   const { bottom } = useSafeAreaInsets();
-  const paddingBottom = bottom + space.xxl + (usePane().hasDock ? size.dock + space.lg : 0);
+  const paddingBottom = bottom + space.xxl + (usePane().hasDock ? size.dock + space.xl : 0);
   return {
     contentContainerStyle: [styles.content, { paddingBottom }],
     keyboardShouldPersistTaps: 'handled',
@@ -51,37 +60,69 @@ export function ReadFailure({ live }: { live: Live<unknown> }): ReactNode {
   );
 }
 
-interface ListPageProps<Item> {
+interface ListPageProps<Item> extends RowDrawing<Item> {
   live: Live<unknown>;
   items: Item[] | undefined;
   paging?: Paging;
-  renderRow(item: Item): ReactElement;
+  /** When this number rises there is a new first row, and the list goes to its top to show it. */
+  newest?: number | undefined;
   empty: ReactNode;
   /** What stands above the rows and scrolls with them. */
   children: ReactNode;
+  footer?: ReactNode;
 }
 
 /** A page that ends in a list of any length, drawn only where it is in view. */
 export function ListPage<Item extends { id: string }>(props: ListPageProps<Item>): ReactNode {
-  const { live, items = [], paging, renderRow, empty, children } = props;
+  const { live, items = [], paging, newest, renderRow, headingOf, empty, children, footer } = props;
   const rows = live.isError ? [] : items;
+  const list = useRef<FlatList<Item>>(null);
+  useScrollToTop(list);
+
+  const newestShown = useRef(newest);
+  useLayoutEffect(() => {
+    if ((newest ?? 0) > (newestShown.current ?? Infinity))
+      list.current?.scrollToOffset({ offset: 0, animated: false });
+    newestShown.current = newest;
+  }, [newest]);
+
+  const follow = paging?.follow;
+  const followView = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken[] }) => {
+      const index = viewableItems.at(-1)?.index;
+      if (typeof index === 'number') follow?.(index);
+    },
+    [follow],
+  );
+
   return (
     <Frame>
       <FlatList
+        ref={list}
         {...useScrolling()}
         data={rows}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
-          <CardSlice index={index} count={rows.length}>
-            {renderRow(item)}
-          </CardSlice>
+          <ListRow
+            item={item}
+            above={rows[index - 1]}
+            below={rows[index + 1]}
+            renderRow={renderRow}
+            headingOf={headingOf}
+          />
         )}
-        ListHeaderComponent={<View style={[styles.stack, styles.aboveRows]}>{children}</View>}
+        ListFooterComponent={
+          footer && !live.isPending ? <View style={styles.belowRows}>{footer}</View> : null
+        }
+        ListHeaderComponent={
+          <View style={[styles.stack, headingOf && rows.length > 0 ? styles.aboveHeading : styles.aboveRows]}>
+            {children}
+          </View>
+        }
         ListEmptyComponent={
           <View>{live.isError ? <ReadFailure live={live} /> : !live.isPending && empty}</View>
         }
-        onEndReached={() => paging?.extend(rows.length)}
-        onEndReachedThreshold={1}
+        onViewableItemsChanged={followView}
         initialNumToRender={10}
         windowSize={3}
         removeClippedSubviews={false}
@@ -99,9 +140,13 @@ interface FoundProps<Item> {
 
 /** Shows one stored thing, or a way back if it cannot be read or is gone. */
 export function Found<Item>({ live, what, children }: FoundProps<Item>): ReactNode {
-  const { leave } = usePane();
+  const { leave, isBesideList } = usePane();
+  const emptiesPane = isBesideList && live.data === null;
+  useEffect(() => {
+    if (emptiesPane) leave();
+  }, [emptiesPane, leave]);
   if (live.data) return children(live.data);
-  if (live.isPending) return null;
+  if (live.isPending || emptiesPane) return null;
   return (
     <Page>
       <InnerHeader label={what} title="Not here" />
@@ -127,5 +172,7 @@ const styles = StyleSheet.create({
   },
   stack: { gap: space.md },
   fill: { flexGrow: 1 },
+  aboveHeading: { paddingBottom: space.sm },
+  belowRows: { paddingTop: space.xl },
   aboveRows: { paddingBottom: space.md },
 });

@@ -24,6 +24,9 @@ export interface RowProps {
   onPress?: (() => void) | undefined;
 }
 
+/** With less room for text than this, a row's picture stands above its words. */
+const PICTURE_ABOVE_BELOW = 180;
+
 export function IconTile({ name }: { name: IconName }): ReactNode {
   return (
     <View style={styles.tile}>
@@ -35,16 +38,25 @@ export function IconTile({ name }: { name: IconName }): ReactNode {
 export function Row(props: RowProps): ReactNode {
   const { title, isProse, subtitle, icon, leading, children, accessory, isSelected, onPress } = props;
   const isSwiped = use(IsSwiped);
-  const { isCramped } = useTextRoom();
+  const { isCramped, width, scale } = useTextRoom();
+  const body = [
+    styles.body,
+    !!leading && styles.pictured,
+    !!leading && width / scale < PICTURE_ABOVE_BELOW && styles.stacked,
+  ];
   const content = (
     <>
-      {!isCramped && (icon ? <IconTile name={icon} /> : leading)}
+      {icon ? !isCramped && <IconTile name={icon} /> : leading}
       <View style={styles.words}>
         <Text face={isProse ? 'body' : 'cardTitle'} numberOfLines={isProse ? 0 : 3}>
           {title}
         </Text>
         {!!subtitle && (
-          <Text face={isProse ? 'caption' : 'body'} tone="textSoft" numberOfLines={leading ? 2 : 0}>
+          <Text
+            face={isProse ? 'caption' : 'body'}
+            tone="textSoft"
+            numberOfLines={leading ? (isCramped ? 3 : 2) : 0}
+          >
             {subtitle}
           </Text>
         )}
@@ -56,11 +68,11 @@ export function Row(props: RowProps): ReactNode {
   return (
     <View style={[styles.row, isSelected && styles.selected]}>
       {onPress ? (
-        <Touchable onPress={isSwiped ? undefined : onPress} style={styles.body} pressedStyle={styles.pressed}>
+        <Touchable onPress={isSwiped ? undefined : onPress} style={body} pressedStyle={styles.pressed}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.body}>{content}</View>
+        <View style={body}>{content}</View>
       )}
       {accessory && <View style={styles.accessory}>{accessory}</View>}
     </View>
@@ -82,7 +94,7 @@ export function RowGroup({
   return (
     <View>
       {rows.map((row, index) => (
-        <CardSlice key={row.key} index={index} count={rows.length}>
+        <CardSlice key={row.key} isFirst={index === 0} isLast={index === rows.length - 1}>
           {row}
         </CardSlice>
       ))}
@@ -102,8 +114,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },
+  pictured: { paddingVertical: 9 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: space.xs },
   pressed: { backgroundColor: colour.pressed },
-  words: { flex: 1, gap: 1 },
+  words: { flexGrow: 1, flexShrink: 1, gap: 1 },
   accessory: { paddingRight: space.md },
   tile: {
     width: 42,

@@ -1,6 +1,13 @@
-import { keepPreviousData, notifyManager, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  notifyManager,
+  replaceEqualDeep,
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useState } from 'react';
-import type { Reads } from '@/storage/notebook';
+import type { Notebook, Reads } from '@/storage/notebook';
 import { LIVE_KEY, useNotebook } from './NotebookProvider';
 import { useIsOnScreen } from './onScreen';
 
@@ -10,6 +17,33 @@ notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 export type Live<Data> = UseQueryResult<Data>;
 type Answer<Name extends keyof Reads> = Awaited<ReturnType<Reads[Name]>>;
 
+const areRows = (answer: unknown): answer is { id: unknown }[] =>
+  Array.isArray(answer) && answer[0]?.id !== undefined;
+
+/** A row that has not changed stays the same object even when it moves, so it need not be drawn again. */
+function keepUnchanged(before: unknown, after: unknown): unknown {
+  if (!areRows(before) || !areRows(after)) return replaceEqualDeep(before, after);
+  const known = new Map(before.map((row) => [row.id, row]));
+  const rows = after.map((row) => replaceEqualDeep(known.get(row.id), row));
+  return rows.length === before.length && rows.every((row, index) => row === before[index]) ? before : rows;
+}
+
+/** A read that is made once, and again after a write only while `isInSight`. */
+export function liveQuery<Name extends keyof Reads>(
+  notebook: Notebook,
+  isInSight: () => boolean,
+  name: Name,
+  ...args: Parameters<Reads[Name]>
+): UseQueryOptions<Answer<Name>> {
+  const read = notebook[name] as (...args: Parameters<Reads[Name]>) => Promise<Answer<Name>>;
+  return {
+    queryKey: [LIVE_KEY, name, ...args],
+    queryFn: () => read(...args),
+    enabled: ({ state }) => state.data === undefined || isInSight(),
+    structuralSharing: keepUnchanged,
+  };
+}
+
 /**
  * The one way a screen reads: the answer of one repository read, asked again after a write that can change it.
  * While new arguments load, the last answer stays, so key a screen by the id of what it shows.
@@ -18,29 +52,26 @@ export function useLive<Name extends keyof Reads>(
   name: Name,
   ...args: Parameters<Reads[Name]>
 ): Live<Answer<Name>> {
-  const read = useNotebook()[name] as (...args: Parameters<Reads[Name]>) => Promise<Answer<Name>>;
-  const isOnScreen = useIsOnScreen();
-  return useQuery({
-    queryKey: [LIVE_KEY, name, ...args],
-    queryFn: () => read(...args),
-    enabled: ({ state }) => state.data === undefined || isOnScreen(),
-    placeholderData: keepPreviousData as never,
-  });
+  const query = liveQuery(useNotebook(), useIsOnScreen(), name, ...args);
+  return useQuery({ ...query, placeholderData: keepPreviousData as never });
 }
 
-const FIRST_PAGE = 30;
+export const FIRST_PAGE = 30;
+/** So many rows are kept ready below the last in view. */
+export const ROWS_AHEAD = 15;
 
 export interface Paging {
-  limit: number;
-  /** Reads further if the rows on hand fill the limit. */
-  extend(rowCount: number): void;
+  /** Told which row is the last in view. It stays the same function. */
+  follow(index: number): void;
 }
 
-export function usePaging(): Paging {
+/** A limit that grows as the list is scrolled down, and shrinks again on the way up. */
+export function usePaging(): Paging & { limit: number } {
   const [limit, setLimit] = useState(FIRST_PAGE);
   // Doubling keeps a scroll to the very end linear in the number of rows.
-  return {
-    limit,
-    extend: (rowCount) => setLimit((current) => (rowCount >= current ? current * 2 : current)),
-  };
+  const [follow] = useState(
+    () => (index: number) =>
+      setLimit(FIRST_PAGE * 2 ** Math.max(0, Math.ceil(Math.log2((index + ROWS_AHEAD) / FIRST_PAGE)))),
+  );
+  return { limit, follow };
 }

@@ -4,6 +4,7 @@ import { accept, gatheringName } from '@/domain/limits';
 import type { CalendarDate, Gathering, Named, PersonSummary, PlaceChoice, Timestamp } from '@/domain/model';
 import { Refusal } from '@/domain/refusal';
 import type { Sql } from './database';
+import { facesColumn, unpackFaces, type Face, type Packed } from './faces';
 import { holdsAll, mustFind, PERSON_SUMMARY } from './fragments';
 import {
   canRestoreMeetings,
@@ -19,6 +20,10 @@ export interface CountedGathering extends Gathering {
   peopleCount: number;
 }
 
+export interface PicturedGathering extends CountedGathering {
+  faces: Face[];
+}
+
 export interface Guest extends PersonSummary {
   /** The first day on which they were met there. */
   day: CalendarDate;
@@ -30,21 +35,30 @@ export interface Guest extends PersonSummary {
 export const GATHERING = `id, name, placeId, startedAt, endedAt,
   (SELECT name FROM place WHERE place.id = placeId) AS placeName`;
 
-const SELECT_GATHERING = `SELECT ${GATHERING},
-  (SELECT count(DISTINCT personId) FROM meeting WHERE gatheringId = id) AS peopleCount FROM gathering`;
+const COUNTED_GATHERING = `${GATHERING},
+  (SELECT count(DISTINCT personId) FROM meeting WHERE gatheringId = id) AS peopleCount`;
 
 /** Newest first. `words` are folded, and all must be in the name. */
-export function listGatherings(sql: Sql, limit: number, words: string[] = []): Promise<CountedGathering[]> {
-  const query = `${SELECT_GATHERING} WHERE ${holdsAll('folded', words, 2)} ORDER BY rowid DESC LIMIT ?1`;
-  return sql.all(query, limit, ...words);
+export async function listGatherings(
+  sql: Sql,
+  limit: number,
+  words: string[] = [],
+): Promise<PicturedGathering[]> {
+  const rows = await sql.all<Packed<PicturedGathering>>(
+    `SELECT ${COUNTED_GATHERING}, ${facesColumn('gatheringId = gathering.id')} FROM gathering
+     WHERE ${holdsAll('folded', words, 2)} ORDER BY rowid DESC LIMIT ?1`,
+    limit,
+    ...words,
+  );
+  return rows.map(unpackFaces);
 }
 
 export function getGathering(sql: Sql, id: string): Promise<CountedGathering | null> {
-  return sql.first(`${SELECT_GATHERING} WHERE id = ?`, id);
+  return sql.first(`SELECT ${COUNTED_GATHERING} FROM gathering WHERE id = ?`, id);
 }
 
 export function getActiveGathering(sql: Sql): Promise<CountedGathering | null> {
-  return sql.first(`${SELECT_GATHERING} WHERE state = 'active'`);
+  return sql.first(`SELECT ${COUNTED_GATHERING} FROM gathering WHERE state = 'active'`);
 }
 
 /** The last met first. A limit of -1 gives everyone. */

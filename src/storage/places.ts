@@ -1,6 +1,6 @@
 import { shiftDay } from '@/domain/calendar';
 import { accept, placeName } from '@/domain/limits';
-import type { Named, PersonSummary, Place, PlaceChoice, PlaceKind } from '@/domain/model';
+import type { Named, PersonSummary, Place, PlaceChoice, PlaceKind, Timestamp } from '@/domain/model';
 import { Refusal } from '@/domain/refusal';
 import { uniqueKey } from '@/domain/text';
 import type { Sql } from './database';
@@ -8,6 +8,12 @@ import { holdsAll, mustFind, PERSON_SUMMARY } from './fragments';
 
 export interface CountedPlace extends Place {
   peopleCount: number;
+}
+
+export interface DatedPlace extends CountedPlace {
+  /** Both are null until someone is met there. */
+  firstMetAt: Timestamp | null;
+  lastMetAt: Timestamp | null;
 }
 
 export interface Regular extends PersonSummary {
@@ -30,8 +36,12 @@ export function listPlaces(sql: Sql, limit: number, words: string[] = []): Promi
   );
 }
 
-export function getPlace(sql: Sql, id: string): Promise<CountedPlace | null> {
-  return sql.first(`SELECT ${COUNTED_PLACE} FROM place WHERE id = ?`, id);
+export function getPlace(sql: Sql, id: string): Promise<DatedPlace | null> {
+  return sql.first(
+    `SELECT ${COUNTED_PLACE}, (SELECT min(metAt) FROM meeting WHERE placeId = id) AS firstMetAt,
+       (SELECT max(metAt) FROM meeting WHERE placeId = id) AS lastMetAt FROM place WHERE id = ?`,
+    id,
+  );
 }
 
 export function getPlaceNamed(sql: Sql, name: string): Promise<Place | null> {

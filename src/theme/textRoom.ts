@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { Platform, useWindowDimensions } from 'react-native';
 
 const BROWSER_SCALE =
@@ -5,6 +6,9 @@ const BROWSER_SCALE =
 
 /** Narrower than any phone at the normal text size. */
 const CRAMPED_BELOW = 280;
+
+/** The width of the pane around, where that is less than the window. */
+export const PaneWidth = createContext<number | null>(null);
 
 export interface TextRoom {
   width: number;
@@ -15,7 +19,8 @@ export interface TextRoom {
 }
 
 export function useTextRoom(): TextRoom {
-  const { width, fontScale } = useWindowDimensions();
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const width = use(PaneWidth) ?? windowWidth;
   const scale = fontScale * BROWSER_SCALE;
   return { width, scale, isCramped: width / scale < CRAMPED_BELOW };
 }

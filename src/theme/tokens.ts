@@ -1,4 +1,4 @@
-import { Platform, type TextStyle } from 'react-native';
+import { Platform, type TextStyle, type ViewStyle } from 'react-native';
 
 const ink = (strength: number): string => `rgba(33, 30, 41, ${strength})`;
 const white = (strength: number): string => `rgba(255, 255, 255, ${strength})`;
@@ -18,6 +18,8 @@ export const colour = {
   sheet: '#FAF7F8',
   dock: '#FBF9FC',
   graphite: '#2E2A37',
+  graphiteTop: '#3B3644',
+  graphiteBottom: '#26222E',
   onGraphite: '#FFFFFF',
   danger: '#8E3522',
   dangerWash: '#F7E4DF',
@@ -32,6 +34,19 @@ export const colour = {
   violetDot: '#9283BF',
   greenDot: '#6E9C80',
 } as const;
+
+const GRAPHITE_GRADIENT = `linear-gradient(to bottom, ${colour.graphiteTop}, ${colour.graphiteBottom})`;
+
+/** The surface of a main action. */
+export const graphiteFill: ViewStyle = {
+  backgroundColor: colour.graphite,
+  [Platform.OS === 'web' ? 'backgroundImage' : 'experimental_backgroundImage']: GRAPHITE_GRADIENT,
+};
+
+/** The grounds of initials: twelve pastel hues, each in two depths. */
+export const TINTS = [87, 78].flatMap((lightness) =>
+  Array.from({ length: 12 }, (_, step) => `hsl(${step * 30 + 8}, ${lightness - 44}%, ${lightness}%)`),
+);
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, margin: 20, xl: 22, xxl: 30 } as const;
 export const corner = { field: 16, card: 24, panel: 30, pill: 999 } as const;
@@ -48,7 +63,9 @@ export const size = {
   button: 50,
   dock: 66,
   /** From this width, list and detail sit side by side. */
-  split: 768,
+  split: 600,
+  /** The list's share, at the normal text size. */
+  listPane: 370,
   page: 720,
   sheet: 560,
 } as const;
@@ -83,6 +100,7 @@ export const typeface = {
   button: face(font.semibold, 15, 19, -0.2),
   body: face(font.regular, 15, 21, -0.1),
   chip: face(font.medium, 14, 18, -0.1),
+  tile: face(font.medium, 13, 16, -0.2),
   caption: face(font.regular, 13, 18),
   label: { ...face(font.semibold, 11, 15, 1.4, TITLE_SCALE_LIMIT), textTransform: 'uppercase' },
 } satisfies Record<string, TextStyle>;

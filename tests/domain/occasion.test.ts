@@ -1,4 +1,4 @@
-import { showOccasion } from '@/domain/occasion';
+import { showDays, showOccasion } from '@/domain/occasion';
 
 const TODAY = '2027-06-10';
 
@@ -9,4 +9,15 @@ test.each([
   [null, [], TODAY, '10 June'],
 ])('an occasion names what is known: %s %j %s', (gathering, places, day, shown) => {
   expect(showOccasion({ gathering, places, day }, TODAY)).toBe(shown);
+});
+
+test.each([
+  ['2027-03-06', '2027-03-06', '6 March'],
+  ['2027-03-06', '2027-03-08', '6 to 8 March'],
+  ['2026-02-27', '2026-03-01', '27 February to 1 March 2026'],
+  ['2026-12-31', '2027-01-01', '31 December 2026 to 1 January'],
+  ['2027-06-08', null, 'Since 8 June'],
+  [TODAY, null, 'Since today'],
+])('the days from %s to %s read "%s"', (firstDay, lastDay, shown) => {
+  expect(showDays({ firstDay, lastDay }, TODAY)).toBe(shown);
 });

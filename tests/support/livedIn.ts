@@ -25,7 +25,7 @@ const MET = [
   [328, 'conference', '王小明: Lent me his umbrella', 'Fatima Zahra: Knows the best custard tarts'],
   [260, 'church', '*Ruth Adeyemi: Leads the choir', 'Father Declan: Cycles everywhere'],
   [200, 'gym', '*Sam: Tall, red chalk bag', 'Noor Haddad: Training for the Dolomites'],
-  [150, 'gym', 'Big Dave: Sets the blue routes'],
+  [150, 'gym', 'Big Dave: Sets the blue routes', 'Ola Berg: Climbs barefoot'],
   [120, 'supper', 'Mrs Kowalczyk: Number 14, has the spare key', '*Leo Marchetti: Brought the lasagne'],
   [120, 'supper', 'Aisha Rahman: Night nurse, twins called Zak and Ali', 'Gus'],
   [60, 'cafe', '*Juno: Barista, writing a novel about lighthouses'],

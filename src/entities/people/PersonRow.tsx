@@ -7,7 +7,7 @@ import type { PersonSummary } from '@/domain/model';
 import { photoFiles } from '@/services/photoFiles';
 
 interface AvatarProps {
-  person: Pick<PersonSummary, 'name' | 'photoUri'>;
+  person: Pick<PersonSummary, 'name' | 'photoUri'> & { id?: string };
   size?: number;
 }
 
@@ -17,17 +17,18 @@ function PhotoAvatar({
 }: {
   photo: string;
   name: string;
+  seed: string | undefined;
   size: number | undefined;
 }): ReactNode {
   const { data } = useQuery({ queryKey: ['photo', photo], queryFn: () => photoFiles.uriOf(photo) });
   return <Avatar {...avatar} uri={data} />;
 }
 
-export function PersonAvatar({ person: { name, photoUri }, size }: AvatarProps): ReactNode {
+export function PersonAvatar({ person: { id, name, photoUri }, size }: AvatarProps): ReactNode {
   return photoUri ? (
-    <PhotoAvatar photo={photoUri} name={name} size={size} />
+    <PhotoAvatar photo={photoUri} name={name} seed={id} size={size} />
   ) : (
-    <Avatar name={name} size={size} />
+    <Avatar name={name} seed={id} size={size} />
   );
 }
 

@@ -1,76 +1,85 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { Button, ButtonRow } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Chip, Chips } from '@/components/Chip';
+import type { Action } from '@/components/ActionTiles';
+import { RoundButton } from '@/components/Button';
 import { InnerHeader } from '@/components/Header';
+import { Hero } from '@/components/Hero';
 import { Found } from '@/components/Page';
-import { usePane } from '@/components/pane';
-import { Text } from '@/components/Text';
-import { useDeletion } from '@/components/useDeletion';
-import { isLingering, showGatheringDates } from '@/domain/gatherings';
+import { daysOf, isLingering } from '@/domain/gatherings';
+import { showDays, showGatheringDay } from '@/domain/occasion';
+import { countPeople } from '@/domain/text';
 import { practise, useEnding } from '@/entities/gatherings/useEnding';
 import { Roster } from '@/entities/people/Roster';
 import { useNotebook } from '@/state/NotebookProvider';
-import { useFromClock } from '@/state/useClock';
+import { useFromClock, useToday } from '@/state/useClock';
 import { useLive, usePaging } from '@/state/useLive';
 import type { CountedGathering } from '@/storage/gatherings';
 import { EditGatheringSheet } from './EditGatheringSheet';
 
 function Summary({ gathering }: { gathering: CountedGathering }): ReactNode {
-  const { id, name, placeId, placeName, endedAt } = gathering;
-  const notebook = useNotebook();
-  const confirmDeletion = useDeletion();
-  const { end, sheet } = useEnding();
-  const { leave } = usePane();
+  const { name, placeId, placeName, peopleCount } = gathering;
   const lingers = useFromClock((now) => isLingering(gathering, now));
-  const [isEditing, setIsEditing] = useState(false);
-  const remove = (): Promise<void> =>
-    confirmDeletion(`Delete ${name}?`, 'The people you met there stay in your notebook.', () =>
-      notebook.deleteGathering(id).then(leave),
-    );
+  const days = showDays(daysOf(gathering), useToday());
+  const [title = days, ...rest] = [lingers && `Still at ${name}?`, placeName, days].filter(
+    (line) => typeof line === 'string',
+  );
   return (
-    <Card>
-      <Text face="cardTitle">{lingers ? `Still at ${name}?` : showGatheringDates(gathering)}</Text>
-      <Chips>
-        {placeName !== null && (
-          <Chip
-            icon="location-outline"
+    <Hero
+      label={countPeople(peopleCount)}
+      isLabelHeading
+      title={title}
+      caption={rest.join(' · ')}
+      trailing={
+        placeName !== null && (
+          <RoundButton
             label={placeName}
+            icon="location-outline"
             onPress={() => router.push(`/place?id=${placeId}`)}
           />
-        )}
-        <Chip icon="create-outline" label="Edit" onPress={() => setIsEditing(true)} />
-        <Chip icon="trash-outline" label="Delete" aria-label="Delete gathering" onPress={remove} />
-      </Chips>
-      <ButtonRow>
-        <Button label="Practise names" onPress={() => practise(id)} />
-        {endedAt === null && <Button label="End gathering" onPress={() => end(gathering)} />}
-      </ButtonRow>
-      {isEditing && <EditGatheringSheet gathering={gathering} onClose={() => setIsEditing(false)} />}
-      {sheet}
-    </Card>
+        )
+      }
+    />
   );
 }
 
 export function GatheringPage({ id }: { id: string }): ReactNode {
+  const notebook = useNotebook();
+  const today = useToday();
+  const { end, sheet } = useEnding();
   const paging = usePaging();
   const live = useLive('getGathering', id);
   const guests = useLive('listGuests', id, paging.limit);
+  const [isEditing, setIsEditing] = useState(false);
+
+  function actionsOf(gathering: CountedGathering): Action[] {
+    const practising: Action = {
+      label: 'Practise names',
+      icon: 'albums-outline',
+      onPress: () => practise(id),
+    };
+    const ending: Action = { label: 'End gathering', icon: 'flag-outline', onPress: () => end(gathering) };
+    return gathering.endedAt === null ? [practising, ending] : [practising];
+  }
+
   return (
     <Found live={live} what="gathering">
       {(gathering) => (
         <Roster
           people={guests}
           paging={paging}
-          count={gathering.peopleCount}
           venue={{ kind: 'gathering', id, name: gathering.name }}
+          headingOf={({ day }) => showGatheringDay(day, today)}
+          moreActions={actionsOf(gathering)}
+          onDelete={() => notebook.deleteGathering(id)}
         >
           <InnerHeader
             label={gathering.endedAt === null ? 'Happening now' : 'Gathering'}
             title={gathering.name}
+            action={<RoundButton label="Edit" icon="create-outline" onPress={() => setIsEditing(true)} />}
           />
           <Summary gathering={gathering} />
+          {isEditing && <EditGatheringSheet gathering={gathering} onClose={() => setIsEditing(false)} />}
+          {sheet}
         </Roster>
       )}
     </Found>

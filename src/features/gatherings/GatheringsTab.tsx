@@ -49,7 +49,7 @@ export function GatheringsTab(): ReactNode {
     <SplitView
       List={GatheringList}
       Detail={GatheringPage}
-      hrefOf={(id) => `/gathering?id=${id}`}
+      route="/gathering"
       placeholder="Choose a gathering to see who you met."
     />
   );

@@ -1,13 +1,15 @@
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { TabHeader } from '@/components/Header';
 import { Notice } from '@/components/Notice';
 import { ListPage } from '@/components/Page';
 import type { ListProps } from '@/components/SplitView';
 import { showWeekday } from '@/domain/calendar';
+import { showRecentDay } from '@/domain/occasion';
 import { GatheringBanner } from '@/entities/gatherings/GatheringBanner';
 import { PersonRow } from '@/entities/people/PersonRow';
 import { useToday } from '@/state/useClock';
-import { useLive, usePaging } from '@/state/useLive';
+import { usePeoplePages } from '@/state/usePeoplePages';
+import type { ListedPerson } from '@/storage/peopleList';
 
 interface Props extends ListProps {
   searchField: ReactNode;
@@ -16,18 +18,28 @@ interface Props extends ListProps {
 }
 
 export function PeopleList({ selectedId, onOpen, searchField, searchResults }: Props): ReactNode {
-  const paging = usePaging();
-  const people = useLive('listPeople', paging.limit);
+  const { live, people, paging } = usePeoplePages();
   const today = useToday();
   const isSearching = !!searchResults;
+  // Both keep their identity, so a save draws only the new row and its neighbours.
+  const headingOf = useCallback(
+    ({ venue, day }: ListedPerson) => [venue, showRecentDay(day, today)].filter(Boolean).join(' · '),
+    [today],
+  );
+  const renderRow = useCallback(
+    (person: ListedPerson) => (
+      <PersonRow person={person} isSelected={person.id === selectedId} onPress={() => onOpen(person.id)} />
+    ),
+    [selectedId, onOpen],
+  );
   return (
     <ListPage
-      live={people}
-      items={isSearching ? [] : people.data}
+      live={live}
+      items={isSearching ? [] : people}
+      newest={people[0]?.seq}
       paging={paging}
-      renderRow={(person) => (
-        <PersonRow person={person} isSelected={person.id === selectedId} onPress={() => onOpen(person.id)} />
-      )}
+      headingOf={headingOf}
+      renderRow={renderRow}
       empty={
         isSearching ? (
           searchResults
@@ -40,7 +52,7 @@ export function PeopleList({ selectedId, onOpen, searchField, searchResults }: P
         )
       }
     >
-      <TabHeader label={showWeekday(today)} title="People" />
+      <TabHeader label={showWeekday(today)} title="People" hasSearch={false} />
       {searchField}
       {!isSearching && <GatheringBanner />}
     </ListPage>

@@ -1,19 +1,37 @@
 import { useState, type ReactNode } from 'react';
-import { Chip, Chips } from '@/components/Chip';
+import { RoundButton } from '@/components/Button';
 import { InnerHeader } from '@/components/Header';
+import { Hero } from '@/components/Hero';
 import { Found } from '@/components/Page';
-import { usePane } from '@/components/pane';
-import { useDeletion } from '@/components/useDeletion';
+import { IconTile } from '@/components/Row';
+import { dayOf } from '@/domain/calendar';
+import { showDayOfYear } from '@/domain/occasion';
+import { countPeople } from '@/domain/text';
 import { Roster } from '@/entities/people/Roster';
 import { KINDS } from '@/entities/places/kinds';
 import { useNotebook } from '@/state/NotebookProvider';
+import { useToday } from '@/state/useClock';
 import { useLive, usePaging } from '@/state/useLive';
+import type { DatedPlace } from '@/storage/places';
 import { PlaceSheet } from './PlaceSheet';
+
+function Summary({ place: { kind, peopleCount, firstMetAt, lastMetAt } }: { place: DatedPlace }): ReactNode {
+  const today = useToday();
+  if (firstMetAt === null || lastMetAt === null) return null;
+  const [first, last] = [dayOf(firstMetAt), dayOf(lastMetAt)];
+  return (
+    <Hero
+      label={countPeople(peopleCount)}
+      isLabelHeading
+      title={`Last here ${last === today ? 'today' : showDayOfYear(last, today)}`}
+      caption={first === last ? null : `Since ${showDayOfYear(first, today)}`}
+      trailing={<IconTile name={KINDS[kind].icon} />}
+    />
+  );
+}
 
 export function PlacePage({ id }: { id: string }): ReactNode {
   const notebook = useNotebook();
-  const confirmDeletion = useDeletion();
-  const { leave } = usePane();
   const paging = usePaging();
   const live = useLive('getPlace', id);
   const regulars = useLive('listRegulars', id, paging.limit);
@@ -24,28 +42,17 @@ export function PlacePage({ id }: { id: string }): ReactNode {
         <Roster
           people={regulars}
           paging={paging}
-          count={place.peopleCount}
           venue={{ kind: 'place', id, name: place.name }}
+          headingOf={({ metCount }) => (metCount > 1 ? 'Regulars' : 'Met once')}
           remarkOn={({ metCount }) => (metCount > 1 ? `Met here on ${metCount} days` : null)}
+          onDelete={() => notebook.deletePlace(id)}
         >
           <InnerHeader
             label={place.kind === 'other' ? 'Place' : KINDS[place.kind].label}
             title={place.name}
+            action={<RoundButton label="Edit" icon="create-outline" onPress={() => setIsEditing(true)} />}
           />
-          <Chips>
-            <Chip icon="create-outline" label="Edit" onPress={() => setIsEditing(true)} />
-            <Chip
-              icon="trash-outline"
-              label="Delete place"
-              onPress={() =>
-                confirmDeletion(
-                  `Delete ${place.name}?`,
-                  'The people you met there stay in your notebook.',
-                  () => notebook.deletePlace(id).then(leave),
-                )
-              }
-            />
-          </Chips>
+          <Summary place={place} />
           {isEditing && <PlaceSheet place={place} onClose={() => setIsEditing(false)} />}
         </Roster>
       )}

@@ -43,7 +43,7 @@ export function PlacesTab(): ReactNode {
     <SplitView
       List={PlaceList}
       Detail={PlacePage}
-      hrefOf={(id) => `/place?id=${id}`}
+      route="/place"
       placeholder="Choose a place to see who you met there."
     />
   );

@@ -15,10 +15,17 @@ const TABS = [
 const UNDER_DOCK = { ...WHOLE_SCREEN, hasDock: true };
 
 function renderDock({ state, navigation }: BottomTabBarProps): ReactNode {
+  function open(name: string): void {
+    const current = state.routes[state.index];
+    // The list of a tab that is already open hears this, and scrolls to its top.
+    if (current?.name === name)
+      navigation.emit({ type: 'tabPress', target: current.key, canPreventDefault: true });
+    else navigation.navigate(name);
+  }
   const tabs = TABS.map((tab) => ({
     ...tab,
     isSelected: state.routes[state.index]?.name === tab.name,
-    onPress: () => navigation.navigate(tab.name),
+    onPress: () => open(tab.name),
   }));
   return <Dock tabs={tabs} actionLabel="Add person" onAction={() => router.navigate('/capture')} />;
 }

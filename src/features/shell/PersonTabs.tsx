@@ -1,4 +1,3 @@
-import type { Href } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { SplitView, type ListProps } from '@/components/SplitView';
 import { CircleList } from '@/features/circle/CircleList';
@@ -7,7 +6,7 @@ import { PersonPage } from '@/features/people/PersonPage';
 import { SearchField } from '@/features/search/SearchField';
 import { SearchResults } from '@/features/search/SearchResults';
 
-const PERSON = { Detail: PersonPage, hrefOf: (id: string): Href => `/person?id=${id}` };
+const PERSON = { Detail: PersonPage, route: '/person' } as const;
 
 function SearchablePeople(list: ListProps): ReactNode {
   const [query, setQuery] = useState('');
