@@ -58,8 +58,8 @@ describe('12. Airplane mode: with no network', () => {
     await press('Practise names');
     for (let round = 0; round < 4; round++) {
       expect(await screen.findAllByRole('button', { name: /^(Ravi|Mei|Pieter|Priya)$/ })).toHaveLength(4);
-      await press('Ravi');
-      await press('Next');
+      await press(Object.keys(guests).find((name) => screen.queryByText(guests[name])));
+      await pass(2_000);
     }
     expect(screen.getByText('You met 4 people')).toBeOnTheScreen();
   });

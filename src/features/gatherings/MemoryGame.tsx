@@ -1,118 +1,88 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Announcement } from '@/components/Announcement';
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { AS_TYPED, Field } from '@/components/Field';
 import { InnerHeader } from '@/components/Header';
 import { Notice } from '@/components/Notice';
 import { Found, Page, ReadFailure } from '@/components/Page';
 import { goBack } from '@/components/pane';
-import { Text } from '@/components/Text';
-import {
-  canBeAsked,
-  dealRounds,
-  isRightName,
-  MIN_PLAYERS,
-  TOO_FEW_PLAYERS,
-  type Round,
-} from '@/domain/memoryGame';
+import { advance, canBeAsked, showProgress, startGame, whyNoGame, type Game } from '@/domain/memoryGame';
 import { countPeople } from '@/domain/text';
-import { PersonAvatar } from '@/entities/people/PersonRow';
-import { feel } from '@/services/haptics';
 import { useOfferUndo } from '@/state/toasts';
 import { useLive } from '@/state/useLive';
 import type { Guest } from '@/storage/gatherings';
-import { space } from '@/theme/tokens';
+import { colour, corner, space } from '@/theme/tokens';
+import { GameQuestion } from './GameQuestion';
 
 const EVERYONE = -1;
 
-function Question({ round: { person, clue, choices }, onNext }: { round: Round; onNext(): void }): ReactNode {
-  const [typed, setTyped] = useState('');
-  const [wasRight, setWasRight] = useState<boolean | null>(null);
-  function answer(name: string): void {
-    const isRight = isRightName(name, person.name);
-    setWasRight(isRight);
-    feel(isRight ? 'success' : 'miss');
-  }
+function GamePage({ title, children }: { title: string; children: ReactNode }): ReactNode {
   return (
-    <>
-      <Card style={styles.clue}>
-        <Text face="label" tone="textSoft">
-          Who is this?
-        </Text>
-        {clue === null ? (
-          <PersonAvatar person={{ ...person, name: '' }} size={200} />
-        ) : (
-          <Text face="heading" centred>
-            {clue}
-          </Text>
-        )}
-        {wasRight !== null && (
-          <Announcement tone="text" message={`${wasRight ? 'Yes, that’s' : 'That’s'} ${person.name}.`} />
-        )}
-      </Card>
-      {wasRight !== null ? (
-        <Button label="Next" kind="main" onPress={onNext} />
-      ) : choices ? (
-        <View role="group" aria-label="Names" style={styles.answers}>
-          {choices.map((name) => (
-            <Button key={name} label={name} onPress={() => answer(name)} />
-          ))}
-        </View>
-      ) : (
-        <View style={styles.answers}>
-          <Field
-            {...AS_TYPED}
-            autoFocus
-            label="Their name"
-            value={typed}
-            onChangeText={setTyped}
-            onSubmitEditing={() => answer(typed)}
-          />
-          <Button label="Check" kind="main" onPress={() => answer(typed)} />
-        </View>
-      )}
-    </>
+    <Page>
+      <InnerHeader label="Practise names" title={title} />
+      <View style={styles.column}>{children}</View>
+    </Page>
   );
 }
 
-function Game({ guests }: { guests: Guest[] }): ReactNode {
-  const [rounds] = useState(() => dealRounds([...guests].reverse(), Math.random));
-  const [position, setPosition] = useState(0);
-  const round = rounds[position];
-  if (round) return <Question key={position} round={round} onNext={() => setPosition(position + 1)} />;
+function Progress({ game }: { game: Game }): ReactNode {
   return (
-    <Notice icon="sparkles-outline" title={`You met ${countPeople(guests.length)}`}>
-      <Button label="Done" kind="main" onPress={goBack} />
-    </Notice>
+    <View style={styles.track}>
+      <View style={[styles.travelled, { width: `${(100 * game.position) / game.rounds.length}%` }]} />
+    </View>
+  );
+}
+
+function Playing({ title, guests }: { title: string; guests: Guest[] }): ReactNode {
+  const [game, setGame] = useState(() => startGame([...guests].reverse(), Math.random));
+  const round = game.rounds[game.position];
+  return (
+    // A page for each round, so that with large text the clue starts in view.
+    <GamePage key={game.position} title={title}>
+      {round ? (
+        <>
+          <Progress game={game} />
+          <GameQuestion
+            round={round}
+            progress={showProgress(game)}
+            onDone={(wasRight) => setGame(advance(game, wasRight, Math.random))}
+          />
+        </>
+      ) : (
+        <Notice icon="sparkles-outline" title={`You met ${countPeople(guests.length)}`}>
+          <Button label="Done" kind="main" onPress={goBack} />
+        </Notice>
+      )}
+    </GamePage>
+  );
+}
+
+function Guests({ id, title }: { id: string; title: string }): ReactNode {
+  const live = useLive('listGuests', id, EVERYONE);
+  const guests = live.data;
+  if (!guests) return <GamePage title={title}>{live.isError && <ReadFailure live={live} />}</GamePage>;
+  const obstacle = whyNoGame(guests);
+  if (!obstacle) return <Playing title={title} guests={guests} />;
+  const body = guests.every(canBeAsked) ? undefined : 'Anyone saved without a name is left out.';
+  return (
+    <GamePage title={title}>
+      <Notice icon="people-outline" title={obstacle} body={body} />
+    </GamePage>
   );
 }
 
 export function MemoryGame({ id }: { id: string }): ReactNode {
-  const guests = useLive('listGuests', id, EVERYONE);
   const offerUndo = useOfferUndo();
   // It would give a name away, and could take a player out of the game.
   useEffect(() => offerUndo(null), [offerUndo]);
   return (
     <Found live={useLive('getGathering', id)} what="gathering">
-      {(gathering) => (
-        <Page>
-          <InnerHeader label="Practise names" title={gathering.name} />
-          {guests.isError && <ReadFailure live={guests} />}
-          {guests.data &&
-            (guests.data.filter(canBeAsked).length < MIN_PLAYERS ? (
-              <Notice icon="people-outline" title={TOO_FEW_PLAYERS} />
-            ) : (
-              <Game guests={guests.data} />
-            ))}
-        </Page>
-      )}
+      {({ name }) => <Guests id={id} title={name} />}
     </Found>
   );
 }
 
 const styles = StyleSheet.create({
-  clue: { minHeight: 220, alignItems: 'center', justifyContent: 'center', padding: space.xl },
-  answers: { gap: space.sm },
+  column: { width: '100%', maxWidth: 460, alignSelf: 'center', gap: space.md },
+  track: { height: 4, overflow: 'hidden', borderRadius: corner.pill, backgroundColor: colour.line },
+  travelled: { height: '100%', backgroundColor: colour.graphite },
 });
