@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { Refusal } from '@/domain/refusal';
 import { photoFiles } from './photoFiles';
 import { recallSubject, rememberSubject } from './photoSubject';
@@ -14,6 +15,11 @@ async function shrink(original: string): Promise<string> {
     const { width, height } = await context.renderAsync();
     if (Math.max(width, height) > LONGEST_SIDE) {
       context.resize(width >= height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
+    }
+    // JPEG has no transparency, which a browser writes as black. iOS writes white, and Android is patched to.
+    if (Platform.OS === 'web') {
+      const shrunk = await context.renderAsync();
+      context.extent({ width: shrunk.width, height: shrunk.height, backgroundColor: 'white' });
     }
     return (await (await context.renderAsync()).saveAsync({ format: SaveFormat.JPEG, compress: QUALITY }))
       .uri;

@@ -21,3 +21,10 @@ test('iOS keeps the icon shortcut that a scene hands over before JavaScript list
   const swift = readFileSync('node_modules/expo-quick-actions/ios/AppDelegate.swift', 'utf8');
   expect(swift).toMatch(/performActionFor shortcutItem[^}]+initialAction = shortcutItem/);
 });
+
+test('Android puts white behind a transparent photo, and builds the library from its patched source', () => {
+  const read = (path) => readFileSync(`node_modules/expo-image-manipulator/${path}`, 'utf8');
+  const kotlin = read('android/src/main/java/expo/modules/imagemanipulator/ImageManipulatorModule.kt');
+  expect(kotlin).toMatch(/val resultBitmap = [^}]+drawColor\(Color\.WHITE, PorterDuff\.Mode\.DST_OVER\)/);
+  expect(JSON.parse(read('expo-module.config.json')).android).not.toHaveProperty('publication');
+});
