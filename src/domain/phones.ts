@@ -48,6 +48,10 @@ function dialling(shown: string): string {
   return library().parsePhoneNumberFromString(digits)?.number ?? digits;
 }
 
+function phoneKey({ dialled }: PhoneNumber, region: string | null): string {
+  return library().parsePhoneNumberFromString(dialled, inRegion(region))?.number ?? dialled;
+}
+
 /** Every different number in the field, in order, without labels and extensions. */
 export function readNumbers(field: string, region: string | null): PhoneNumber[] {
   const text = westernDigits(field.normalize('NFKC'))
@@ -64,9 +68,9 @@ export function readNumbers(field: string, region: string | null): PhoneNumber[]
   return [...new Map(numbers.map((number) => [phoneKey(number, region), number])).values()];
 }
 
-/** Equal for two ways of writing one number on a phone in that region. */
-export function phoneKey({ dialled }: PhoneNumber, region: string | null): string {
-  return library().parsePhoneNumberFromString(dialled, inRegion(region))?.number ?? dialled;
+/** For each number in the field, a key that is equal for two ways of writing it on a phone in that region. */
+export function phoneKeys(field: string, region: string | null): string[] {
+  return readNumbers(field, region).map((number) => phoneKey(number, region));
 }
 
 /** Why Text and Call would have nothing to dial. An empty field is fine. */

@@ -1,21 +1,17 @@
-import type { DeviceContact } from '@/domain/contacts';
+import type { ContactParticulars } from '@/domain/contactChanges';
+import type { ContactBirthday, DeviceContact } from '@/domain/contacts';
 
-export interface ContactBirthday {
-  month: number;
-  day: number;
-  year?: number;
-}
-
-/** Nothing here can remove or replace what a contact holds. */
+/** Each write touches one value, and none can remove anything. */
 export interface Contacts {
   isSupported: boolean;
   /** With `limited`, the app sees only the contacts that the user has shared with it. */
   askForAccess(): Promise<'all' | 'limited' | 'denied'>;
   offerToShareMore(): Promise<void>;
-  /** The region whose numbers need no country code. */
-  region(): string | null;
   list(): Promise<DeviceContact[]>;
-  create(name: string, phone: string | null): Promise<string>;
+  read(id: string): Promise<ContactParticulars>;
+  create(name: string, phones: string[]): Promise<string>;
+  setGivenName(id: string, name: string): Promise<void>;
   addPhone(id: string, phone: string): Promise<void>;
-  addBirthdayIfNone(id: string, birthday: ContactBirthday): Promise<void>;
+  replacePhone(id: string, from: string, to: string): Promise<void>;
+  setBirthday(id: string, birthday: ContactBirthday): Promise<void>;
 }

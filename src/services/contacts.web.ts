@@ -6,9 +6,12 @@ export const contacts: Contacts = {
   isSupported: false,
   askForAccess: unsupported,
   offerToShareMore: unsupported,
-  region: () => null,
+
   list: unsupported,
+  read: unsupported,
   create: unsupported,
+  setGivenName: unsupported,
   addPhone: unsupported,
-  addBirthdayIfNone: unsupported,
+  replacePhone: unsupported,
+  setBirthday: unsupported,
 };

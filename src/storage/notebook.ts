@@ -1,6 +1,7 @@
 import * as capture from './capture';
 import * as captureDrafts from './captureDrafts';
 import * as circle from './circle';
+import * as contactLink from './contactLink';
 import type { Database, Sql } from './database';
 import { createDraftKeeper, getDraft, type KeepDraft } from './drafts';
 import * as entries from './entries';
@@ -37,6 +38,7 @@ const READS = {
   listTags: tags.listTags,
   listKnownTags: tags.listKnownTags,
   listPhotoNames: people.listPhotoNames,
+  getContactLink: contactLink.getContactLink,
   findMetBefore: metBefore.findMetBefore,
   canUndoCapture: capture.canUndoCapture,
   listDrafts: captureDrafts.listDrafts,
@@ -90,7 +92,8 @@ const WRITES = {
   deleteTag: tags.deleteTag,
   restoreTag: tags.restoreTag,
   setPhoto: people.setPhoto,
-  setContactId: people.setContactId,
+  linkContact: contactLink.linkContact,
+  takeFromContact: contactLink.takeFromContact,
   deletePerson: people.deletePerson,
   addJotting: jottings.addJotting,
   editJotting: jottings.editJotting,

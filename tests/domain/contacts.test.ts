@@ -17,6 +17,18 @@ test.each([
   ['a stored id that is gone', { ...ana, contactId: '9' }, [], 'none'],
   ['the name alone', ana, [contact('1', 'Ana')], 'doubtful 1'],
   ['the phone under another name', ana, [contact('1', 'Kai', '06 39 98 00 01')], 'doubtful 1'],
+  [
+    'a slash in the number',
+    { ...ana, phone: '+49 7071/123456' },
+    [contact('1', 'Ana', '+497071123456'), contact('2', 'Kai', '+49 7071/654321')],
+    'sure 1',
+  ],
+  [
+    'the second of two numbers',
+    { ...ana, phone: '0199001234 / 0639980001' },
+    [contact('1', 'Ana', '+33639980001')],
+    'sure 1',
+  ],
   ['several', ana, [contact('1', 'Ana', '0639980001'), contact('2', 'Kai', '0639980001')], 'doubtful 1 2'],
   ['two missing phones', { ...ana, phone: null }, [contact('1', 'Kai', '')], 'none'],
 ])('%s', (_title, person, contacts, expected) => {

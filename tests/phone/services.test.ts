@@ -88,21 +88,6 @@ test('a reminder whose time passes during planning does not stop the rest', asyn
 });
 
 describe('contacts', () => {
-  test('a birthday is set only where there is none', async () => {
-    const [kept, added] = [
-      { year: null, month: 1, day: 2 },
-      { month: 5, day: 14 },
-    ];
-    addressBook.held = [kept, null].map((birthday, id) => ({
-      id: `${id}`,
-      name: 'Ana',
-      phones: [],
-      birthday,
-    }));
-    for (const id of ['0', '1']) await contacts.addBirthdayIfNone(id, added);
-    expect(addressBook.held.map(({ birthday }) => birthday)).toMatchObject([kept, added]);
-  });
-
   test('one with no name or number is listed safely', async () => {
     addressBook.held = [{ id: '1', name: null, phones: [null, '0123'] }];
     expect(await contacts.list()).toMatchObject([{ id: '1', name: '', phones: ['0123'] }]);

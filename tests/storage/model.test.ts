@@ -140,7 +140,8 @@ test('a read whose answer a write changes is always told of it', async () => {
 test('restoring drops contact ids', async () => {
   const old = await memoryNotebook();
   const { id } = (await old.capture('Ravi')).person;
-  await old.notebook.setContactId(id, '42');
+  await old.notebook.linkContact(id, '42', { name: 'Ravi', phones: [] });
   const { notebook } = await restore(await old.notebook.exportAll());
   expect(await notebook.getProfile(id)).toMatchObject({ name: 'Ravi', contactId: null });
+  expect((await notebook.getContactLink(id)).written).toEqual({ phones: [] });
 });

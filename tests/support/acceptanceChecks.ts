@@ -55,12 +55,11 @@ export const CHECKS = [
       await app.dialog('Spring wedding has ended').getByRole('button', { name: 'Practise names' }).click();
       await expect(app.text('Who is this?')).toBeVisible();
       const before = await app.dump();
-      for (let round = 0; round < 4; round++) {
+      for (let round = 1; round <= 4; round++) {
+        await expect(app.text(`${round} of 4`)).toBeVisible();
         await expect(app.page.getByRole('group', { name: 'Names' }).getByRole('button')).toHaveCount(4);
         const name = guests[await app.text(/^(Bees|Cello|Boats|Marathons)$/).textContent()];
-        await app.tap('Ravi');
-        await expect(app.text(name === 'Ravi' ? 'Yes, that’s Ravi.' : `That’s ${name}.`)).toBeVisible();
-        await app.tap('Next');
+        await app.tap(name);
       }
       await expect(app.text('You met 4 people')).toBeVisible();
       expect(await app.dump()).toEqual(before);
@@ -119,7 +118,7 @@ export const CHECKS = [
         await chooseMonth(app, 'May');
       });
       await app.tap('Save to contacts');
-      await expect(app.text('Updated Ana in your contacts')).toBeVisible();
+      await expect(app.text('Updated Ana in your contacts: added the birthday')).toBeVisible();
       expect(await app.page.evaluate(() => standIns.contacts.held)).toEqual([
         { id: 'new-1', name: 'Ana', phones: ['+33 6 39 98 00 01'], birthday: { month: 5, day: 14 } },
       ]);

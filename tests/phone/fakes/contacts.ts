@@ -6,7 +6,10 @@ export const addressBook = deviceState(() => ({
   permission: unasked(),
   /** iOS only: the app sees no contact that has `isUnshared`. */
   isLimited: false,
-  /** Each is `{ id, name, phones, birthday }`. A name, a number and a birthday can be null. */
+  /**
+   * Each is `{ id, name, phones, birthday }`. A name, a number and a birthday can be null. `name` is the
+   * given name, which an optional `familyName` follows.
+   */
   held: [],
 }));
 
@@ -26,7 +29,7 @@ class Contact {
   static async getAllDetails() {
     return visible().map((contact) => ({
       id: contact.id,
-      fullName: contact.name,
+      fullName: contact.familyName ? `${contact.name} ${contact.familyName}` : contact.name,
       phones: phonesOf(contact),
     }));
   }
@@ -39,6 +42,18 @@ class Contact {
       birthday: null,
     });
     return new Contact(id);
+  }
+  async getGivenName() {
+    return this.held.name;
+  }
+  async setGivenName(name) {
+    this.held.name = name;
+    return true;
+  }
+  async updatePhone({ id, number = null }) {
+    if (!(id in this.held.phones)) throw nativeError('ERR_FAILED_TO_GET_CONTACT_PROPERTY', `No phone ${id}`);
+    this.held.phones[id] = number;
+    return true;
   }
   async getPhones() {
     return phonesOf(this.held);
@@ -65,11 +80,18 @@ class IosContact extends Contact {
 class AndroidContact extends Contact {
   async getDates() {
     const { birthday } = this.held;
-    return birthday ? [{ id: 'birthday', label: 'birthday', date: birthday }] : [];
+    const anniversary = { id: 'anniversary', label: 'anniversary', date: dated({ month: 8, day: 30 }) };
+    return [anniversary, ...(birthday ? [{ id: 'birthday', label: 'birthday', date: birthday }] : [])];
   }
+  /** A second birthday would stand behind the first. */
   async addDate({ label, date }) {
-    if (label === 'birthday') this.held.birthday = dated(date);
+    if (label === 'birthday') this.held.birthday ??= dated(date);
     return label;
+  }
+  /** The whole entry is written, so one that comes without its label stops being a birthday. */
+  async updateDate({ id, label, date }) {
+    if (id === 'birthday') this.held.birthday = label === 'birthday' ? dated(date) : null;
+    return true;
   }
 }
 
