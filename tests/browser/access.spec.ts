@@ -1,18 +1,15 @@
 import axe from 'axe-core';
 import { expect, STAND_INS, test } from '../support/browserTest';
 import { PHONE, SMALL_PHONE, TABLET } from '../support/chromium';
-import { restoreZip } from '../support/errands';
-import { filesOf, generateNotebook, zipOf } from '../support/generated';
+import { openLivedIn } from '../support/openLivedIn';
 
 test.use(STAND_INS);
 
-const notebook = generateNotebook(21, 3);
-Object.assign(notebook.persons[20], {
-  name: 'Wolfeschlegelsteinhausenbergerdorff-Featherstonehaugh',
-  phone: '0123',
-});
-const person = `/person?id=${notebook.persons[20].id}`;
-const gatheringId = notebook.gatherings[0].id;
+const person = '/person?id=person-0';
+
+function withLongName({ persons }) {
+  for (const index of [0, 39]) persons[index].name = 'Wolfeschlegelsteinhausenbergerdorff-Featherstonehaugh';
+}
 
 /** A route, and the buttons to press there. */
 const VIEWS = [
@@ -27,10 +24,10 @@ const VIEWS = [
     '/capture?name=Wol',
     person,
   ].map((path) => [path]),
-  [`/gathering?id=${gatheringId}`],
-  [`/practise?id=${gatheringId}`],
-  [`/place?id=${notebook.places[0].id}`],
-  [`/note?id=${notebook.notes[0].id}`],
+  ['/gathering?id=conference'],
+  ['/practise?id=wedding'],
+  ['/place?id=gym'],
+  ['/note?id=note-80'],
   ['/capture', 'Choose place'],
   ['/gatherings', 'Start gathering'],
   [person, 'Edit'],
@@ -55,8 +52,7 @@ for (const [name, viewport, textSize] of [
     test.slow();
     await page.setViewportSize(viewport);
     await app.setTextSize(textSize);
-    await app.open('/settings');
-    await restoreZip(app, zipOf(filesOf(notebook)));
+    await openLivedIn(app, '/', withLongName);
     for (const [path, ...buttons] of VIEWS) {
       await app.open(path);
 
