@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Dimensions } from 'react-native';
 import './device';
 import './fakes/datePicker';
 import { expoModules, lifeCycle } from './fakes/nativeModule';
@@ -27,5 +28,9 @@ const { requireNativeModule: find, requireOptionalNativeModule: findOptional } =
 core.requireNativeModule = (name) => expoModules[name] ?? find(name);
 core.requireOptionalNativeModule = (name) => expoModules[name] ?? findOptional(name);
 globalThis.expo.uuidv4 = randomUUID;
+
+// The preset's window is 750 points wide, which is a tablet.
+const PHONE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: PHONE, screen: PHONE });
 
 afterEach(() => [...lifeCycle.kills, ...lifeCycle.resets].forEach((step) => step()));
