@@ -110,6 +110,6 @@ export function explainStillDue(
   const { messagedOn, lastConnectAt } = friend;
   if (messagedOn === null || messagedOn <= (lastConnectAt ?? '')) return null;
   return circleStatus(friend, today) === 'due' && daysBetween(messagedOn, today) <= MESSAGE_PAIR_DAYS
-    ? 'A message is a good start. A second within the week, or a call, counts as catching up.'
+    ? 'A message is a good start. One more soon, or a call, counts as catching up.'
     : null;
 }

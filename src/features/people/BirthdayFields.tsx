@@ -20,7 +20,7 @@ const MONTHS = Array.from({ length: 12 }, (_, index) => ({
 
 function MonthField({ value, onChange }: { value: string; onChange(value: string): void }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
-  const name = value && monthName(Number(value));
+  const name = MONTHS.find((month) => month.value === value)?.label;
   function choose(month: string): void {
     onChange(month);
     setIsOpen(false);
@@ -33,7 +33,7 @@ function MonthField({ value, onChange }: { value: string; onChange(value: string
             Birthday
           </Text>
           <Text face="input" tone={name ? 'text' : 'textQuiet'} numberOfLines={1}>
-            {name || 'Month'}
+            {name ?? 'Month'}
           </Text>
         </View>
         <Icon name="chevron-down" size={15} tone="textQuiet" />
@@ -55,13 +55,13 @@ export function BirthdayFields({ control }: { control: Control<PersonForm> }): R
   const isStacked = useTextRoom().isCramped || !!errors.birthdayDay || !!errors.birthdayYear;
   return (
     <View role="group" aria-label="Birthday" style={[styles.line, !isStacked && styles.across]}>
-      <View style={!isStacked && { flex: 4 }}>
+      <View style={!isStacked && { flex: 5 }}>
         <MonthField value={month.value} onChange={month.onChange} />
       </View>
-      <View style={!isStacked && { flex: 2 }}>
+      <View style={!isStacked && { flex: 3 }}>
         <FormField isCompact control={control} name="birthdayDay" label="Day" inputMode="numeric" />
       </View>
-      <View style={!isStacked && { flex: 3 }}>
+      <View style={!isStacked && { flex: 5 }}>
         <FormField
           isCompact
           control={control}

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { PhotoViewer } from '@/components/PhotoViewer';
 import { Touchable } from '@/components/Touchable';
@@ -20,13 +20,17 @@ interface Props {
   onUnreadable(): void;
 }
 
+const TALLEST = 256;
+
 /** The photo, inset in the hero. A tap shows it whole. */
 export function HeroPhoto({ name, uri, onUnreadable }: Props): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
+  // A short screen keeps room for the words.
+  const minHeight = Math.min(TALLEST, useWindowDimensions().height * 0.32);
   const label = `Photo of ${name}`;
   return (
     <>
-      <Touchable aria-label={label} onPress={() => setIsOpen(true)} style={styles.inset}>
+      <Touchable aria-label={label} onPress={() => setIsOpen(true)} style={[styles.inset, { minHeight }]}>
         {!!uri && <Image source={{ uri }} onError={onUnreadable} style={StyleSheet.absoluteFill} />}
       </Touchable>
       {isOpen && !!uri && <PhotoViewer label={label} uri={uri} onClose={() => setIsOpen(false)} />}
@@ -62,7 +66,7 @@ const styles = StyleSheet.create({
   inset: {
     flexGrow: 1,
     flexBasis: 240,
-    minHeight: 256,
+
     overflow: 'hidden',
     borderRadius: corner.card,
     backgroundColor: colour.well,

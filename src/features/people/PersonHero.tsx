@@ -26,6 +26,7 @@ interface Props {
 
 /** Longer than this, a detail in the large face would fill the screen. */
 const LONGEST_LARGE_DETAIL = 70;
+const LONGEST_BESIDE_INITIALS = 26;
 const PLACES_NAMED = 3;
 
 function showFirstMeeting({ firstEncounter, createdAt }: Profile, today: CalendarDate): string {
@@ -38,6 +39,7 @@ function showFirstMeeting({ firstEncounter, createdAt }: Profile, today: Calenda
 
 function Facts({ person, today }: Omit<Props, 'onOpen'>): ReactNode {
   const { friend, phone } = person;
+  const { isCramped } = useTextRoom();
   const birthday = showBirthday(person);
   const facts: [IconName, string | null][] = [
     [
@@ -57,7 +59,7 @@ function Facts({ person, today }: Omit<Props, 'onOpen'>): ReactNode {
     <View style={styles.facts}>
       {known.map(([icon, fact]) => (
         <View key={icon} style={styles.fact}>
-          <Icon name={icon} size={15} tone="textQuiet" />
+          {!isCramped && <Icon name={icon} size={15} tone="textQuiet" />}
           <Text face="caption" tone="textSoft" selectable style={styles.shrinking}>
             {fact}
           </Text>
@@ -78,7 +80,13 @@ export function PersonHero({ person, today, onOpen }: Props): ReactNode {
   const photo = usePhotoUri(photoUri);
   const [unreadable, setUnreadable] = useState<string | null>(null);
   const hasPhoto = photoUri !== null && photoUri !== unreadable && (photo.isPending || !!photo.data);
-  const meeting = showFirstMeeting(person, today);
+  const occasion = showFirstMeeting(person, today);
+  const isMeetingBelow = !hasPhoto && !!detail && occasion.length > LONGEST_BESIDE_INITIALS;
+  const meeting = (
+    <Text face={detail ? 'body' : 'cardTitle'} tone={detail ? 'textSoft' : 'text'}>
+      {occasion}
+    </Text>
+  );
   return (
     <Card style={styles.card}>
       {hasPhoto && (
@@ -99,11 +107,10 @@ export function PersonHero({ person, today, onOpen }: Props): ReactNode {
                 </Text>
               </Touchable>
             )}
-            <Text face={detail ? 'body' : 'cardTitle'} tone={detail ? 'textSoft' : 'text'}>
-              {meeting}
-            </Text>
+            {!isMeetingBelow && meeting}
           </View>
         </View>
+        {isMeetingBelow && meeting}
         {lastStuck && (
           <View style={styles.stuck}>
             <Text face="label" tone="textSoft">

@@ -46,7 +46,7 @@ export function PhotoField({ person, choice, onChoose }: Props): ReactNode {
       )}
       <View style={styles.actions}>
         <Chips>
-          <Chip icon="image-outline" label="Choose photo" onPress={() => pick('library')} />
+          <Chip label="Choose photo" onPress={() => pick('library')} />
           <RoundButton icon="camera-outline" label="Take photo" kind="bare" onPress={() => pick('camera')} />
           {!!(choice ? choice.uri : person.photoUri) && (
             <RoundButton
