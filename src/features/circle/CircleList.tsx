@@ -5,6 +5,7 @@ import { ListPage } from '@/components/Page';
 import { Row, RowGroup } from '@/components/Row';
 import type { ListProps } from '@/components/SplitView';
 import { rankCircle } from '@/domain/circle';
+import { capitalise } from '@/domain/text';
 import { ConnectSheet } from '@/entities/people/ConnectSheet';
 import { useToday } from '@/state/useClock';
 import { useLive } from '@/state/useLive';
@@ -25,6 +26,7 @@ export function CircleList({ selectedId, onOpen }: ListProps): ReactNode {
     <ListPage
       live={members}
       items={ranked}
+      headingOf={({ status }) => capitalise(status)}
       renderRow={(friend) => (
         <FriendRow
           friend={friend}

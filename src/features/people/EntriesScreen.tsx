@@ -6,6 +6,7 @@ import { Notice } from '@/components/Notice';
 import { Found, ListPage } from '@/components/Page';
 import { Row } from '@/components/Row';
 import type { Person } from '@/domain/model';
+import { periodOf } from '@/domain/timeline';
 import { useTakeOut } from '@/entities/people/useTakeOut';
 import { useToday } from '@/state/useClock';
 import { useLive, usePaging } from '@/state/useLive';
@@ -66,6 +67,7 @@ function Entries({ person, list }: { person: Person; list: ListName }): ReactNod
         items={entries.data}
         paging={paging}
         renderRow={renderRow}
+        headingOf={(entry) => ('day' in entry ? periodOf(entry.day, today) : null)}
         empty={
           <Notice
             icon="leaf-outline"
