@@ -1,9 +1,11 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { Platform, type GestureResponderEvent, type PressableProps } from 'react-native';
 
 const BOUNCE_MS = 350;
 /** How far a bouncing finger strays. Less than the distance between two neighbouring controls. */
 const SAME_SPOT = 24;
+/** A browser moves a tap towards the nearest control, such as one on a sheet that is still rising. */
+const SAME_SPOT_FOR_NEWCOMER = 48;
 
 interface Tap {
   x: number;
@@ -14,10 +16,10 @@ interface Tap {
 
 let lastTap: Tap | null = null;
 
-export function isBounce({ x, y, at }: Tap): boolean {
+export function isBounce({ x, y, at }: Tap, reach = SAME_SPOT): boolean {
   if (!lastTap) return false;
   const pause = at - lastTap.at;
-  return pause >= 0 && pause < BOUNCE_MS && Math.hypot(x - lastTap.x, y - lastTap.y) <= SAME_SPOT;
+  return pause >= 0 && pause < BOUNCE_MS && Math.hypot(x - lastTap.x, y - lastTap.y) <= reach;
 }
 
 /** A key or a screen reader gives no coordinates on a phone, and a click count of 0 in a browser. */
@@ -33,6 +35,7 @@ type PressProps = Pick<PressableProps, 'onPress' | 'onPressIn' | 'onAccessibilit
 /** A Pressable's handlers, deaf to a second tap on the spot of the last one, whichever control took that. */
 export function useSteadyPress({ onPress, onPressIn, disabled }: PressProps): PressProps {
   const landedAt = useRef<number | null>(null);
+  const [tapBeforeAppearing] = useState(() => lastTap);
   return {
     onPressIn(event) {
       landedAt.current = event.timeStamp;
@@ -42,7 +45,8 @@ export function useSteadyPress({ onPress, onPressIn, disabled }: PressProps): Pr
       const tap = tapOf(event);
       const at = landedAt.current;
       landedAt.current = null;
-      if (tap && isBounce({ ...tap, at: at ?? tap.at })) return;
+      const reach = lastTap === tapBeforeAppearing ? SAME_SPOT_FOR_NEWCOMER : SAME_SPOT;
+      if (tap && isBounce({ ...tap, at: at ?? tap.at }, reach)) return;
       lastTap = tap;
       onPress?.(event);
     },

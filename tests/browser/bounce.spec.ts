@@ -132,3 +132,22 @@ test('quick taps on different spots all count, and so do quick keys on one', asy
   await app.button('Add to circle').press('Enter');
   await expect(app.button('Remove from circle')).toBeVisible();
 });
+
+test('a second tap that strays onto a Delete that has just appeared deletes nothing', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await meet(app, 'Ravi', 'Keeps bees');
+  const { x, y } = await centreOf(app.row('Keeps bees'));
+  await page.setViewportSize({ width: 390, height: Math.round(y) + 37 });
+  await touch(
+    page,
+    [
+      { x: x - 90, y },
+      { x: x - 120, y },
+    ],
+    300,
+  );
+  await expect(app.field('Detail')).toHaveValue('Keeps bees');
+});
