@@ -105,8 +105,14 @@ export const LIST_NAMES = Object.keys(LISTS) as ListName[];
 /** Views of the meetings, there for readers of the export. */
 export const DERIVED_LISTS: ListName[] = ['personPlaces', 'gatheringPersons'];
 
-const lists = Object.fromEntries(LIST_NAMES.map((name) => [name, z.array(LISTS[name])])) as {
-  [Name in ListName]: z.ZodArray<(typeof LISTS)[Name]>;
+export type Entry = Record<string, unknown>;
+
+/** The list whose ids each linking field holds. */
+export const PARENTS: Record<string, ListName> = {
+  personId: 'persons',
+  tagId: 'tags',
+  placeId: 'places',
+  gatheringId: 'gatherings',
 };
 
 const settings = z.object({
@@ -116,13 +122,15 @@ const settings = z.object({
   wantsBirthdays: z.boolean().default(true),
 });
 
-export const exportedNotebook = z.object({
+/** All of `notebook.json` but the lists. */
+export const envelope = z.object({
   app: z.literal(APP_MARK),
   schemaVersion: z.literal(SCHEMA_VERSION),
   exportedAt: moment,
-  ...lists,
   myCard: cardForm,
   settings,
 });
 
-export type ExportedNotebook = z.infer<typeof exportedNotebook>;
+export type ExportedNotebook = z.infer<typeof envelope> & {
+  [Name in ListName]: z.infer<(typeof LISTS)[Name]>[];
+};

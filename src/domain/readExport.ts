@@ -1,8 +1,12 @@
+import type { z } from 'zod';
 import {
   APP_MARK,
-  exportedNotebook,
+  envelope,
   LIST_NAMES,
+  LISTS,
+  PARENTS,
   SCHEMA_VERSION,
+  type Entry,
   type ExportedNotebook,
   type ListName,
 } from './exportFormat';
@@ -10,15 +14,6 @@ import { Refusal } from './refusal';
 import { uniqueKey } from './text';
 import { meetingsFromLinks } from './version1Links';
 import { FOREIGN_ZIP, JSON_FILE } from './zipLayout';
-
-type Entry = Record<string, unknown>;
-
-const PARENTS: Record<string, ListName> = {
-  personId: 'persons',
-  tagId: 'tags',
-  placeId: 'places',
-  gatheringId: 'gatherings',
-};
 
 /** Besides its id, what no two entries of a list may share. Null is no claim. */
 const CLAIMS: Partial<Record<ListName, (entry: Entry) => unknown>> = {
@@ -30,6 +25,40 @@ const CLAIMS: Partial<Record<ListName, (entry: Entry) => unknown>> = {
 
 function damaged(where: string, problem: string): Refusal {
   return new Refusal(`That export is damaged at ${where} in ${JSON_FILE}. ${problem}`);
+}
+
+const KINDS: Record<string, string> = {
+  string: 'text',
+  number: 'a number',
+  int: 'a whole number',
+  boolean: 'true or false',
+  object: 'a group of fields',
+  date: 'a day such as 2027-06-10',
+  datetime: 'a time such as 2027-06-10T18:30:00Z',
+};
+
+/** For the rules that have no message of their own. */
+function inPlainWords(issue: z.core.$ZodRawIssue): string {
+  if (issue.input === undefined) return 'It is missing.';
+  if (issue.code === 'invalid_value') return `It should be ${issue.values.join(' or ')}.`;
+  if (issue.code === 'too_small') return `It should be at least ${issue.minimum}.`;
+  if (issue.code === 'too_big') return `It should be at most ${issue.maximum}.`;
+  const kind = KINDS[String(issue.expected ?? issue.format)];
+  return kind ? `It should be ${kind}.` : 'That value isn’t allowed there.';
+}
+
+function check<Output>(rule: z.ZodType<Output>, value: unknown, ...where: (string | number)[]): Output {
+  const quick = rule.safeParse(value);
+  if (quick.success) return quick.data;
+  const issue = rule.safeParse(value, { error: inPlainWords }).error?.issues[0];
+  throw damaged([...where, ...(issue?.path ?? [])].join('.'), issue?.message ?? '');
+}
+
+/** Entry by entry, so that a million bad ones cost no more than the first. */
+function checkList(list: ListName, entries: unknown): unknown[] {
+  if (!Array.isArray(entries))
+    throw new Refusal(`That export is incomplete: ${JSON_FILE} has no list of ${list}.`);
+  return entries.map((entry, index) => check<unknown>(LISTS[list], entry, list, index));
 }
 
 function checkLinks(notebook: ExportedNotebook): void {
@@ -71,13 +100,11 @@ export function readExport(bytes: Uint8Array): ExportedNotebook {
     throw new Refusal('That export is from a newer version of the app. Update the app to restore it.');
   }
   const isVersion1 = content.schemaVersion === 1;
-  const result = exportedNotebook.safeParse(
-    isVersion1 ? { ...content, schemaVersion: 2, meetings: [] } : content,
-  );
-  if (!result.success) {
-    const [issue] = result.error.issues;
-    throw damaged(issue?.path.join('.') ?? '', issue?.message ?? '');
-  }
-  checkLinks(result.data);
-  return isVersion1 ? { ...result.data, meetings: meetingsFromLinks(result.data) } : result.data;
+  const given: Entry = isVersion1 ? { ...content, schemaVersion: 2, meetings: [] } : content;
+  const notebook = {
+    ...check(envelope, given),
+    ...Object.fromEntries(LIST_NAMES.map((list) => [list, checkList(list, given[list])])),
+  } as ExportedNotebook;
+  checkLinks(notebook);
+  return isVersion1 ? { ...notebook, meetings: meetingsFromLinks(notebook) } : notebook;
 }

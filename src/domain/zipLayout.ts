@@ -8,6 +8,8 @@ export const BROKEN_ZIP = 'That file isn’t a complete zip. It may have been cu
 
 const MEGABYTE = 1024 * 1024;
 const MAX_FILES = 100_000;
+/** Room to list that many files, with long names. */
+const MAX_LISTING_MB = 16;
 const MAX_TOTAL_GB = 8;
 const MAX_JSON_MB = 256;
 const MAX_PHOTO_MB = 10;
@@ -31,9 +33,47 @@ export function checkTotalSize(bytes: number): void {
   if (bytes > MAX_TOTAL_GB * 1024 * MEGABYTE) throw tooLarge(`${MAX_TOTAL_GB} GB`);
 }
 
+export function checkFileCount(count: number): void {
+  if (count > MAX_FILES) throw tooLarge(`${MAX_FILES.toLocaleString('en')} files`);
+}
+
+/** Enough of a file's start to tell what it is, and of a zip's end to hold its closing record. */
+export const HEAD_BYTES = 12;
+export const TAIL_BYTES = 66_000;
+
+const textOf = (head: Uint8Array): string => String.fromCharCode(...head.subarray(0, HEAD_BYTES));
+
+/** JPEG, PNG, GIF, WebP or HEIC, by its first bytes. */
+export function isPicture(head: Uint8Array): boolean {
+  return /^(\xff\xd8\xff|\x89PNG|GIF8|RIFF.{4}WEBP|.{4}ftyp(hei|mif|avi))/s.test(textOf(head));
+}
+
+const CLOSING_RECORD = { mark: 0x06054b50, bytes: 22, listingSizeAt: 12 };
+const CLOSING_RECORD_64 = { mark: 0x06064b50, bytes: 56, listingSizeAt: 40 };
+
+function listingSize(tail: Uint8Array, record: typeof CLOSING_RECORD): number | null {
+  const view = new DataView(tail.buffer, tail.byteOffset, tail.length);
+  for (let at = tail.length - record.bytes; at >= 0; at--) {
+    if (view.getUint32(at, true) === record.mark) return view.getUint32(at + record.listingSizeAt, true);
+  }
+  return null;
+}
+
+/** Refuses, from its two ends, a file that is no zip or whose listing alone would fill the memory. */
+export function checkEnds(head: Uint8Array, tail: Uint8Array): void {
+  if (head.length === 0) throw new Refusal('That file is empty. It may not have finished copying.');
+  if (!textOf(head).startsWith('PK')) {
+    const what = isPicture(head) ? 'is a picture, not an export' : 'isn’t a zip';
+    throw new Refusal(`That file ${what}. Pick the zip that Export made.`);
+  }
+  const size = listingSize(tail, CLOSING_RECORD_64) ?? listingSize(tail, CLOSING_RECORD);
+  if (size === null) throw new Refusal(BROKEN_ZIP);
+  if (size > MAX_LISTING_MB * MEGABYTE) checkFileCount(Infinity);
+}
+
 /** Finds the export in a zip from its listing alone, wherever Finder or Explorer has put it. */
 export function findLayout(entries: ZipEntry[]): ZipLayout {
-  if (entries.length > MAX_FILES) throw tooLarge(`${MAX_FILES.toLocaleString('en')} files`);
+  checkFileCount(entries.length);
   checkTotalSize(entries.reduce((total, { size }) => total + size, 0));
   const files = entries.map((entry) => ({ ...entry, name: entry.path.replaceAll('\\', '/') }));
   if (files.some(({ name }) => /^\/|^[a-z]:|(^|\/)\.\.(\/|$)/i.test(name))) {

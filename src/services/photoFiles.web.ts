@@ -1,28 +1,20 @@
+import { findFolder, makeFolder, namesIn, nullIfMissing, readFile, writeFile } from './browserFolders';
 import type { PhotoFiles } from './photoFiles.types';
 
+const FOLDER = 'photos';
 const uris = new Map<string, string>();
-let opening: Promise<FileSystemDirectoryHandle> | undefined;
+let found: FileSystemDirectoryHandle | null = null;
 
-function photoFolder(): Promise<FileSystemDirectoryHandle> {
-  opening ??= navigator.storage
-    .getDirectory()
-    .then((root) => root.getDirectoryHandle('photos', { create: true }));
-  return opening;
-}
-
-function nullIfMissing(error: unknown): null {
-  if (error instanceof DOMException && error.name === 'NotFoundError') return null;
-  throw error;
-}
+/** Only writing makes the folder, so a full disk stops nothing else. */
+const photoFolder = async (): Promise<FileSystemDirectoryHandle | null> =>
+  (found ??= await findFolder(FOLDER));
 
 export async function readPhoto(name: string): Promise<Blob | null> {
-  const handle = await (await photoFolder()).getFileHandle(name).catch(nullIfMissing);
-  return handle && handle.getFile();
+  return readFile(await photoFolder(), name);
 }
 
 export async function writePhoto(name: string, content: Blob): Promise<void> {
-  const handle = await (await photoFolder()).getFileHandle(name, { create: true });
-  await content.stream().pipeTo(await handle.createWritable());
+  await writeFile((found ??= await makeFolder(FOLDER)), name, content);
 }
 
 export const photoFiles: PhotoFiles = {
@@ -36,13 +28,9 @@ export const photoFiles: PhotoFiles = {
   async remove(name) {
     URL.revokeObjectURL(uris.get(name) ?? '');
     uris.delete(name);
-    await (await photoFolder()).removeEntry(name).catch(nullIfMissing);
+    await (await photoFolder())?.removeEntry(name).catch(nullIfMissing);
   },
-  async list() {
-    const names: string[] = [];
-    for await (const name of (await photoFolder()).keys()) names.push(name);
-    return names;
-  },
+  list: async () => namesIn(await photoFolder()),
   discardTemporary: (uri) => URL.revokeObjectURL(uri),
   // They are only ever in memory.
   discardAllTemporary: () => undefined,

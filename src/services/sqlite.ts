@@ -1,4 +1,5 @@
 import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
+import { DATABASE } from './databaseFiles.types';
 
 export type SqlValue = string | number | null;
 
@@ -10,7 +11,7 @@ export interface SqlConnection {
 }
 
 export async function connect(): Promise<SqlConnection> {
-  const database = await openDatabaseAsync('notebook.db');
+  const database = await openDatabaseAsync(DATABASE);
   // Preparing and finalising would each cost a trip to SQLite's thread.
   const prepared = new Map<string, SQLiteStatement>();
   return {

@@ -4,7 +4,17 @@ import { Platform } from 'react-native';
 import { listContents, subscribe, unzip, zip } from 'react-native-zip-archive';
 import { inBatches } from '@/domain/queue';
 import { Refusal } from '@/domain/refusal';
-import { BROKEN_ZIP, checkTotalSize, JSON_FILE, PHOTO_FOLDER } from '@/domain/zipLayout';
+import {
+  BROKEN_ZIP,
+  checkEnds,
+  checkTotalSize,
+  HEAD_BYTES,
+  isPicture,
+  JSON_FILE,
+  PHOTO_FOLDER,
+  TAIL_BYTES,
+} from '@/domain/zipLayout';
+import { listDatabaseFiles } from './databaseFiles';
 import { newId } from './ids';
 import { deleteIfThere, photoFolder } from './photoFiles';
 import type { OnProgress, OpenZip, Zips } from './zips.types';
@@ -38,6 +48,19 @@ function refuseAsBroken(): never {
   throw new Refusal(BROKEN_ZIP);
 }
 
+/** A file's first bytes, or with a negative count its last. */
+function readEnd(file: File, count: number): Uint8Array {
+  const length = Math.min(Math.abs(count), file.size);
+  if (length === 0) return new Uint8Array();
+  const handle = file.open();
+  try {
+    if (count < 0) handle.offset = file.size - length;
+    return handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+}
+
 async function open(picked: File, folder: Directory): Promise<OpenZip> {
   const copy = new File(folder, 'picked.zip');
   // iOS hands over a copy, which is ours to remove. Android hands over the user's own file.
@@ -45,6 +68,7 @@ async function open(picked: File, folder: Directory): Promise<OpenZip> {
   if (isCopy) await picked.move(copy);
   checkTotalSize((isCopy ? copy : picked).size);
   if (!isCopy) await picked.copy(copy);
+  checkEnds(readEnd(copy, HEAD_BYTES), readEnd(copy, -TAIL_BYTES));
 
   const listing = await listContents(pathOf(copy)).catch(refuseAsBroken);
   const unpacked = new Directory(folder, 'unpacked');
@@ -62,26 +86,34 @@ async function open(picked: File, folder: Directory): Promise<OpenZip> {
       deleteIfThere(unpacked);
       await reporting(onProgress, unpack);
       const destination = photoFolder();
-      await inBatches(photos, ({ path, name }) =>
-        new File(unpacked, path).move(new File(destination, name), { overwrite: true }),
-      );
+      const leftOut: string[] = [];
+      await inBatches(photos, async ({ path, name }) => {
+        const file = new File(unpacked, path);
+        if (isPicture(readEnd(file, HEAD_BYTES))) await file.move(new File(destination, name));
+        else leftOut.push(name);
+      });
+      return leftOut;
     },
     close: () => deleteIfThere(folder),
   };
 }
 
 export const zips: Zips = {
-  share: (fileName, json, photoNames, onProgress) =>
+  pack: (fileName, wanted, onProgress) =>
     inFreshFolder(async (folder) => {
       const source = photoFolder();
-      // The photos are copied once to stage them and once more into the zip.
-      requireSpace(2 * (json.length + (source.size ?? 0)));
+      const database = 'database' in wanted ? listDatabaseFiles(wanted.database) : [];
+      const ownBytes =
+        'json' in wanted ? wanted.json.length : database.reduce((total, { size }) => total + size, 0);
+      // Everything is copied once to stage it and once more into the zip.
+      requireSpace(2 * (ownBytes + (source.size ?? 0)));
       const contents = new Directory(folder, 'contents');
       const photos = new Directory(contents, PHOTO_FOLDER);
       photos.create({ intermediates: true });
-      new File(contents, JSON_FILE).write(json);
+      if ('json' in wanted) new File(contents, JSON_FILE).write(wanted.json);
+      for (const file of database) await file.copy(new File(contents, file.name));
       await inBatches(
-        photoNames,
+        wanted.photoNames,
         (name) => new File(source, name).copy(new File(photos, name)),
         (fraction) => onProgress(fraction / 2),
       );
@@ -92,11 +124,13 @@ export const zips: Zips = {
         () => zip(pathOf(contents), pathOf(archive)),
       );
       contents.delete();
-      await shareAsync(archive.uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' });
+      return {
+        share: () => shareAsync(archive.uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' }),
+      };
     }),
   async pick() {
     const { result } = await File.pickFileAsync();
-    return result && inFreshFolder((folder) => open(result, folder));
+    return result && { open: () => inFreshFolder((folder) => open(result, folder)) };
   },
   clearLeftovers: () => deleteIfThere(workshop()),
 };

@@ -1,4 +1,5 @@
 import type { ZipEntry } from '@/domain/zipLayout';
+import type { Whereabouts } from './databaseFiles.types';
 
 /** From 0 to 1. */
 export type OnProgress = (fraction: number) => void;
@@ -6,16 +7,19 @@ export type OnProgress = (fraction: number) => void;
 export interface OpenZip {
   entries: ZipEntry[];
   read(path: string): Promise<Uint8Array>;
-  /** Unpacks photos into the app's photo folder. */
-  keepPhotos(photos: { path: string; name: string }[], onProgress: OnProgress): Promise<void>;
+  /** Unpacks photos into the app's photo folder. Gives the names of those left out for being no picture. */
+  keepPhotos(photos: { path: string; name: string }[], onProgress: OnProgress): Promise<string[]>;
   close(): void;
 }
 
+/** Photos, with an export's JSON or with a damaged database's own files. */
+export type Contents = { photoNames: string[] } & ({ json: string } | { database: Whereabouts });
+
 export interface Zips {
-  /** Zips the JSON with the named photos and hands the file to the user. A failure leaves nothing. */
-  share(fileName: string, json: string, photoNames: string[], onProgress: OnProgress): Promise<void>;
+  /** Makes a zip, which `share` hands to the user. A failure leaves nothing. */
+  pack(fileName: string, contents: Contents, onProgress: OnProgress): Promise<{ share(): Promise<void> }>;
   /** Null if the user picks nothing. */
-  pick(): Promise<OpenZip | null>;
+  pick(): Promise<{ open(): Promise<OpenZip> } | null>;
   /** Earlier exports, which the share sheet may have been reading until now. */
   clearLeftovers(): void;
 }

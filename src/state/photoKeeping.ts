@@ -1,4 +1,5 @@
 import { createQueue, inBatches } from '@/domain/queue';
+import { databaseFiles } from '@/services/databaseFiles';
 import { newId } from '@/services/ids';
 import { photoFiles } from '@/services/photoFiles';
 import type { Notebook } from '@/storage/notebook';
@@ -36,9 +37,10 @@ export function replacePhoto(
   });
 }
 
-/** Removes every photo that belongs to no one. */
+/** Removes every photo that belongs to no one, unless it may belong to a notebook that was set aside. */
 export function sweepPhotos(notebook: Notebook): Promise<void> {
   return withPhotoFolder(async () => {
+    if (await databaseFiles.hasSetAside()) return;
     const inUse = new Set(await notebook.listPhotoNames());
     await inBatches(
       (await photoFiles.list()).filter((name) => !inUse.has(name)),

@@ -1,7 +1,7 @@
 import { dayOf } from '@/domain/calendar';
 import type { CalendarDate, Timestamp } from '@/domain/model';
 import { createQueue } from '@/domain/queue';
-import { Refusal } from '@/domain/refusal';
+import { Damage, Refusal } from '@/domain/refusal';
 import type { SqlConnection, SqlValue } from '@/services/sqlite';
 import { createChangeFinder, type SchemaEntry } from './footprint';
 import { MIGRATIONS, type Migration } from './migrations';
@@ -10,6 +10,8 @@ import { refreshDerivedText, STALE_TEXT } from './searchIndex';
 export interface Surroundings {
   now(): Date;
   newId(): string;
+  /** Asked only when there is no database yet: whether anything shows that there was one. */
+  wasInUse?(): Promise<boolean>;
 }
 
 /** One turn on the connection. */
@@ -39,6 +41,18 @@ export interface Database {
   scrub(): Promise<void>;
 }
 
+export interface OpenDatabase extends Database {
+  /** After the turns that are waiting. */
+  close(): Promise<void>;
+}
+
+const SIGNS_OF_DAMAGE =
+  /image is malformed|malformed database schema|not a database|unsupported file format|Error code (11|26)\b/;
+
+export function nameDamage(error: unknown): never {
+  throw SIGNS_OF_DAMAGE.test(String(error)) ? new Damage() : error;
+}
+
 // An exclusive lock lets WAL work without shared memory, which the browser's SQLite lacks.
 const BEFORE_READING = 'PRAGMA locking_mode = EXCLUSIVE';
 const BEFORE_WRITING = `
@@ -62,7 +76,7 @@ async function inTransaction<Result>(
   } catch (error) {
     // SQLite rolls back by itself on a full disk, and the error from doing it again would hide that cause.
     await connection.exec('ROLLBACK').catch(() => undefined);
-    throw error;
+    return nameDamage(error);
   }
 }
 
@@ -71,7 +85,7 @@ function beginTurn(connection: SqlConnection, { now, newId }: Surroundings): Sql
   const moment = now();
   function all<Row>(sql: string, ...params: SqlValue[]): Promise<Row[]> {
     statements.add(sql);
-    return connection.query<Row>(sql, params);
+    return connection.query<Row>(sql, params).catch(nameDamage);
   }
   return {
     all,
@@ -79,7 +93,7 @@ function beginTurn(connection: SqlConnection, { now, newId }: Surroundings): Sql
     first: async <Row>(sql: string, ...params: SqlValue[]) => (await all<Row>(sql, ...params))[0] ?? null,
     exec(script) {
       statements.add(script);
-      return connection.exec(script);
+      return connection.exec(script).catch(nameDamage);
     },
     now: moment.toISOString(),
     today: dayOf(moment),
@@ -90,13 +104,21 @@ function beginTurn(connection: SqlConnection, { now, newId }: Surroundings): Sql
 }
 
 /** All the migrations that are due are one transaction, so a failure leaves the stored version whole. */
-async function migrate(connection: SqlConnection, sql: Sql, migrations: Migration[]): Promise<void> {
+async function migrate(
+  connection: SqlConnection,
+  surroundings: Surroundings,
+  migrations: Migration[],
+): Promise<void> {
+  const sql = beginTurn(connection, surroundings);
   await sql.exec(BEFORE_READING);
   const stored = (await sql.first<{ user_version: number }>('PRAGMA user_version'))?.user_version ?? 0;
   if (stored > migrations.length) {
     throw new Refusal('This notebook was saved by a newer version of the app. Update the app to open it.');
   }
   if (stored === migrations.length) return sql.exec(`${BEFORE_WRITING}; PRAGMA foreign_keys = ON`);
+
+  if (stored === 0 && ((await sql.first('SELECT 1 FROM sqlite_schema')) || (await surroundings.wasInUse?.())))
+    throw new Damage();
 
   // With foreign keys on, rebuilding a table would delete the rows that point at it.
   await sql.exec(`${BEFORE_WRITING}; PRAGMA foreign_keys = OFF`);
@@ -114,10 +136,10 @@ export async function openDatabase(
   connection: SqlConnection,
   surroundings: Surroundings,
   migrations: Migration[] = MIGRATIONS,
-): Promise<Database> {
+): Promise<OpenDatabase> {
   const turn = (): Sql => beginTurn(connection, surroundings);
   try {
-    await migrate(connection, turn(), migrations);
+    await migrate(connection, surroundings, migrations);
   } catch (error) {
     await connection.close().catch(() => undefined);
     throw error;
@@ -150,5 +172,6 @@ export async function openDatabase(
       return () => listeners.delete(listener);
     },
     scrub: () => enqueue(() => connection.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')),
+    close: () => enqueue(connection.close),
   };
 }

@@ -67,7 +67,10 @@ const READS = {
   getCard: preferences.getCard,
   getReminderSettings: preferences.getReminderSettings,
   getTimetable: preferences.getTimetable,
-  requireEmpty: whole.requireEmpty,
+  getLastExport: preferences.getLastExport,
+  isExportDue: preferences.isExportDue,
+  isEmpty: whole.isEmpty,
+  isSound: whole.isSound,
   exportAll: whole.exportAll,
 };
 
@@ -110,6 +113,8 @@ const WRITES = {
   saveCard: preferences.saveCard,
   setReminderSettings: preferences.setReminderSettings,
   keepTimetable: preferences.keepTimetable,
+  noteExport: preferences.noteExport,
+  putOffExport: preferences.putOffExport,
   restoreAll: whole.restoreAll,
   eraseAll: whole.eraseAll,
 };

@@ -1,5 +1,5 @@
 import { accept, cardForm } from '@/domain/limits';
-import type { MyCard } from '@/domain/model';
+import type { MyCard, Timestamp } from '@/domain/model';
 import type { Timetable } from '@/domain/reminders';
 import type { Sql } from './database';
 import { mustFind } from './fragments';
@@ -46,4 +46,31 @@ export async function keepTimetable(sql: Sql, timetable: Timetable): Promise<voi
     JSON.stringify(timetable),
     sql.today,
   );
+}
+
+export async function getLastExport(sql: Sql): Promise<Timestamp | null> {
+  return (await mustFind<{ at: Timestamp | null }>(sql, 'setting', 'SELECT lastExportAt AS at FROM settings'))
+    .at;
+}
+
+export async function noteExport(sql: Sql): Promise<void> {
+  await sql.run('UPDATE settings SET lastExportAt = ?', sql.now);
+}
+
+export async function putOffExport(sql: Sql): Promise<void> {
+  await sql.run('UPDATE settings SET exportPutOffAt = ?', sql.now);
+}
+
+/** Ten people or more, and a change over 30 days after the last export, the last putting off or else the first person. */
+export async function isExportDue(sql: Sql): Promise<boolean> {
+  const due = await sql.first(
+    `WITH grace (ends) AS MATERIALIZED (
+      SELECT strftime('%Y-%m-%dT%H:%M:%fZ', max(
+        coalesce(lastExportAt, (SELECT createdAt FROM person ORDER BY seq LIMIT 1)), coalesce(exportPutOffAt, '')
+      ), '+30 days') FROM settings)
+    SELECT 1 FROM grace WHERE ends < ? AND EXISTS (SELECT 1 FROM person LIMIT 1 OFFSET 9)
+      AND (SELECT seq FROM person WHERE updatedAt > ends ORDER BY seq DESC LIMIT 1)`,
+    sql.now,
+  );
+  return due !== null;
 }

@@ -8,31 +8,49 @@ import {
   type ExportedNotebook,
   type ListName,
 } from '@/domain/exportFormat';
+import { mendExport, type Losses } from '@/domain/mendExport';
 import { Refusal } from '@/domain/refusal';
 import { uniqueKey } from '@/domain/text';
 import type { Sql } from './database';
 import { insertAll, mustFind } from './fragments';
 import { getCard, saveCard } from './preferences';
+import { nullIfDamaged, salvageRows } from './salvage';
 
 /** Each list in an export is named as its table, in the plural. */
 const tableOf = (list: ListName): string => list.slice(0, -1);
 
 const STORED_LISTS = LIST_NAMES.filter((list) => !DERIVED_LISTS.includes(list));
 
-export async function exportAll(sql: Sql): Promise<ExportedNotebook> {
-  const entries: [ListName, unknown[]][] = [];
-  for (const list of LIST_NAMES) {
-    const columns = Object.keys(LISTS[list].shape).join(', ');
-    const order = STORED_LISTS.includes(list) ? 'rowid' : 'position';
-    entries.push([list, await sql.all(`SELECT ${columns} FROM ${tableOf(list)} ORDER BY ${order}`)]);
+const NO_CARD = { name: '', phone: '', email: '' };
+const USUAL_SETTINGS = { reminderHour: 9, lastReminderRun: null, wantsDue: true, wantsBirthdays: true };
+
+/** Reads around any damage, and counts in `losses` what could not be read. */
+export async function exportAll(sql: Sql, losses: Losses = {}): Promise<ExportedNotebook> {
+  async function readList(list: ListName): Promise<unknown[]> {
+    const [table, columns] = [tableOf(list), Object.keys(LISTS[list].shape).join(', ')];
+    const isStored = STORED_LISTS.includes(list);
+    const query = `SELECT ${columns} FROM ${table} ORDER BY ${isStored ? 'rowid' : 'position'}`;
+    const all = await sql.all(query).catch(nullIfDamaged);
+    if (all) return all;
+    const { rows, lost } = isStored ? await salvageRows(sql, table, columns) : { rows: [], lost: 0 };
+    losses[list] = lost;
+    return rows;
   }
+  async function readOne<Row>(name: keyof Losses, reading: Promise<Row>, otherwise: Row): Promise<Row> {
+    const row = await reading.catch(nullIfDamaged);
+    if (!row) losses[name] = 1;
+    return row ?? otherwise;
+  }
+
+  const entries: [ListName, unknown[]][] = [];
+  for (const list of LIST_NAMES) entries.push([list, await readList(list)]);
   const lists = Object.fromEntries(entries) as Pick<ExportedNotebook, ListName>;
-  const settings = await mustFind<ExportedNotebook['settings']>(
-    sql,
-    'setting',
-    'SELECT reminderHour, lastReminderRun, wantsDue, wantsBirthdays FROM settings',
+  const settings = await readOne<ExportedNotebook['settings']>(
+    'settings',
+    mustFind(sql, 'setting', 'SELECT reminderHour, lastReminderRun, wantsDue, wantsBirthdays FROM settings'),
+    USUAL_SETTINGS,
   );
-  return {
+  const notebook: ExportedNotebook = {
     app: APP_MARK,
     schemaVersion: SCHEMA_VERSION,
     exportedAt: sql.now,
@@ -40,30 +58,38 @@ export async function exportAll(sql: Sql): Promise<ExportedNotebook> {
     persons: lists.persons.map((person) => ({ ...person, inCircle: Boolean(person.inCircle) })),
     giftIdeas: lists.giftIdeas.map((gift) => ({ ...gift, done: Boolean(gift.done) })),
     meetings: lists.meetings.map((meeting) => ({ ...meeting, isTimed: Boolean(meeting.isTimed) })),
-    myCard: await getCard(sql),
+    myCard: await readOne('myCard', getCard(sql), NO_CARD),
     settings: {
       ...settings,
       wantsDue: Boolean(settings.wantsDue),
       wantsBirthdays: Boolean(settings.wantsBirthdays),
     },
   };
+  return Object.keys(losses).length > 0 ? mendExport(notebook, losses) : notebook;
 }
 
-export async function requireEmpty(sql: Sql): Promise<void> {
-  if (
-    await sql.first(
-      'SELECT 1 FROM person UNION ALL SELECT 1 FROM place UNION ALL SELECT 1 FROM gathering LIMIT 1',
-    )
-  ) {
-    throw new Refusal(
-      'Restore needs an empty notebook. Export this one if you want it, then delete all data.',
-    );
+export async function isEmpty(sql: Sql): Promise<boolean> {
+  const anything =
+    'SELECT 1 FROM person UNION ALL SELECT 1 FROM place UNION ALL SELECT 1 FROM gathering LIMIT 1';
+  return (await sql.first(anything)) === null;
+}
+
+/** Reads every page of the file. */
+export async function isSound(sql: Sql): Promise<boolean> {
+  const verdict = await sql.all<{ quick_check: string }>('PRAGMA quick_check(1)').catch(nullIfDamaged);
+  return verdict?.[0]?.quick_check === 'ok';
+}
+
+/** Takes a notebook that `readExport` has checked. An empty notebook keeps its drafts and what its card says. */
+export async function restoreAll(
+  sql: Sql,
+  notebook: ExportedNotebook,
+  mayReplace: boolean = false,
+): Promise<void> {
+  if (!(await isEmpty(sql))) {
+    if (!mayReplace) throw new Refusal('Something was added meanwhile, so nothing was restored. Try again.');
+    await eraseAll(sql);
   }
-}
-
-/** Takes a notebook that `readExport` has checked. */
-export async function restoreAll(sql: Sql, notebook: ExportedNotebook): Promise<void> {
-  await requireEmpty(sql);
   const histories = new Map(notebook.persons.map(({ id }) => [id, [] as ExportedNotebook['connects']]));
   for (const connect of notebook.connects) histories.get(connect.personId)?.push(connect);
 
@@ -85,8 +111,14 @@ export async function restoreAll(sql: Sql, notebook: ExportedNotebook): Promise<
   };
   for (const list of STORED_LISTS) await insertAll(sql, tableOf(list), rows[list]);
 
-  if ((await getCard(sql)).name === '') await saveCard(sql, notebook.myCard);
-  await insertAll(sql, 'settings', [{ id: 1, ...notebook.settings }], 'REPLACE');
+  const typed = Object.entries(await getCard(sql)).filter(([, text]) => text !== '');
+  await saveCard(sql, { ...notebook.myCard, ...Object.fromEntries(typed) });
+  await insertAll(
+    sql,
+    'settings',
+    [{ id: 1, ...notebook.settings, lastExportAt: notebook.exportedAt }],
+    'REPLACE',
+  );
 }
 
 export async function eraseAll(sql: Sql): Promise<void> {

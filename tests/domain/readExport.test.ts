@@ -1,6 +1,6 @@
 import { readExport } from '@/domain/readExport';
-import { findLayout } from '@/domain/zipLayout';
-import { generateNotebook } from '../support/generated';
+import { checkEnds, findLayout, TAIL_BYTES } from '@/domain/zipLayout';
+import { generateNotebook, zipOf } from '../support/generated';
 
 const notebook = generateNotebook(2, 1);
 const [person] = notebook.persons;
@@ -19,7 +19,11 @@ test.each(['latin1', 'utf16le'])('JSON in %s is refused, not misread', (encoding
 
 test.each([
   [{ app: 'other' }, /isn’t a Friendship Notebook export/],
-  [{ notes: undefined }, /damaged at notes /],
+  [{ notes: undefined }, /has no list of notes/],
+  [{ myCard: undefined }, /myCard in notebook.json. It is missing/],
+  [{ persons: [{ ...person, name: 7 }] }, /persons.0.name .* It should be text/],
+  [{ persons: [{ ...person, createdAt: 'today' }] }, /It should be a time such as/],
+  [{ places: [{ ...place, kind: 'pub' }] }, /It should be city or church/],
   [{ persons: [{ ...person, name: 'a'.repeat(101) }] }, /persons.0.name.*up to 100/],
   [{ persons: [{ ...person, photoUri: '../notebook.db' }] }, /persons.0.photoUri/],
   [{ persons: [{ ...person, birthdayMonth: 2, birthdayDay: 30 }] }, /no real date/],
@@ -41,4 +45,11 @@ test.each([
   [[entry('notebook.json'), entry('other', 9e9)], /8 GB/],
 ])('the listing %j is refused', (entries, message) => {
   expect(() => findLayout(entries)).toThrow(message);
+});
+
+test('a zip that lists hundreds of thousands of files is refused from its last bytes', () => {
+  const zip = zipOf({ 'notebook.json': new Uint8Array(1) });
+  expect(() => checkEnds(zip, zip)).not.toThrow();
+  zip.writeUInt32LE(400_000 * 52, zip.length - 10);
+  expect(() => checkEnds(zip, zip.subarray(-TAIL_BYTES))).toThrow(/100,000 files/);
 });

@@ -1,50 +1,32 @@
-import { useState, type ReactNode } from 'react';
-import { z } from 'zod';
+import { useQuery } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
+import { useRoute } from 'expo-router/react-navigation';
+import type { ReactNode } from 'react';
 import { Row, RowGroup } from '@/components/Row';
 import { Section } from '@/components/Section';
-import { Text } from '@/components/Text';
-import { TextSheet } from '@/components/TextSheet';
-import { countPeople, fold } from '@/domain/text';
-import type { OnProgress } from '@/services/zips.types';
-import { useNotebook } from '@/state/NotebookProvider';
-import { useAttempt, useOfferUndo, useShowToast } from '@/state/toasts';
-import { eraseEverything, exportNotebook, restoreNotebook } from './transfer';
-
-const confirmation = z.string().refine((text) => fold(text) === 'delete', 'Type the word DELETE to go on.');
-
-type Job = 'export' | 'restore';
+import { showDate } from '@/domain/calendar';
+import { databaseFiles } from '@/services/databaseFiles';
+import { useLive } from '@/state/useLive';
+import { useDataActions } from './useDataActions';
 
 export function DataSection(): ReactNode {
-  const notebook = useNotebook();
-  const attempt = useAttempt();
-  const showToast = useShowToast();
-  const offerUndo = useOfferUndo();
-  const [job, setJob] = useState<Job | null>(null);
-  const [percent, setPercent] = useState(0);
-  const [isErasing, setIsErasing] = useState(false);
-
-  function reportReplaced(message: string): void {
-    offerUndo(null);
-    showToast({ message });
-  }
-  async function run(name: Job, work: (onProgress: OnProgress) => Promise<void>): Promise<void> {
-    const onProgress: OnProgress = (fraction) => {
-      setJob(name);
-      setPercent(Math.floor(fraction * 100));
-    };
-    showToast(null);
-    await attempt(() => work(onProgress), `Couldn’t ${name}`);
-    setJob(null);
-  }
-  const startExport = (): Promise<void> =>
-    run('export', (onProgress) => exportNotebook(notebook, onProgress));
-  const startRestore = (): Promise<void> =>
-    run('restore', async (onProgress) => {
-      const count = await restoreNotebook(notebook, onProgress);
-      if (count !== null) reportReplaced(`Restored ${countPeople(count)}`);
+  const navigation = useNavigation();
+  const { key, name } = useRoute();
+  const lastExport = useLive('getLastExport').data;
+  const setAside = useQuery({ queryKey: ['setAside'], queryFn: databaseFiles.hasSetAside });
+  const actions = useDataActions(() => {
+    // The pages behind hold searches and selections from the notebook that has gone.
+    navigation.dispatch({
+      type: 'RESET',
+      payload: { index: 1, routes: [{ name: '(tabs)' }, { key, name }] },
     });
-  const progress = `Working… ${percent > 0 ? `${percent}%` : ''}`;
-  const whenIdle = (action: () => void): (() => void) | undefined => (job ? undefined : action);
+    void setAside.refetch();
+  });
+  const when = lastExport
+    ? `Last made ${showDate(lastExport)}.`
+    : lastExport === null
+      ? 'None made yet.'
+      : '';
 
   return (
     <Section label="Your data">
@@ -52,34 +34,26 @@ export function DataSection(): ReactNode {
         <Row
           icon="share-outline"
           title="Export"
-          subtitle={
-            job === 'export' ? progress : 'There is no cloud backup, so an export is your only spare copy.'
-          }
-          onPress={whenIdle(startExport)}
+          subtitle={`There is no cloud backup, so an export is your only spare copy. ${when}`}
+          onPress={actions.exportAll}
         />
         <Row
           icon="download-outline"
           title="Restore"
-          subtitle={job === 'restore' ? progress : 'From an export, into an empty notebook'}
-          onPress={whenIdle(startRestore)}
+          subtitle="From an export, in place of this notebook"
+          onPress={actions.restore}
         />
-        <Row icon="trash-outline" title="Delete all data" onPress={whenIdle(() => setIsErasing(true))} />
+        {setAside.data && (
+          <Row
+            icon="medkit-outline"
+            title="Save the damaged file"
+            subtitle="It is kept, with its photos, until you delete all data."
+            onPress={() => actions.saveDamaged('setAside')}
+          />
+        )}
+        <Row icon="trash-outline" title="Delete all data" onPress={actions.eraseAll} />
       </RowGroup>
-      {isErasing && (
-        <TextSheet
-          title="Delete all data?"
-          label="Type DELETE to confirm"
-          rule={confirmation}
-          submitLabel="Delete everything"
-          submitKind="danger"
-          onSave={() => eraseEverything(notebook).then(() => reportReplaced('Everything was deleted'))}
-          onClose={() => setIsErasing(false)}
-        >
-          <Text tone="textSoft">
-            Every person, note, photo and reminder goes for good. Only an export can bring them back.
-          </Text>
-        </TextSheet>
-      )}
+      {actions.sheet}
     </Section>
   );
 }

@@ -11,6 +11,8 @@ import { ICON_FONT } from '@/components/Icon';
 import { KeyboardProvider } from '@/components/KeyboardSpace';
 import { LayerStack } from '@/components/layers/LayerStack';
 import { Wash } from '@/components/Wash';
+import { DamagedScreen } from '@/features/settings/DamagedScreen';
+import { JobProgress } from '@/features/settings/JobProgress';
 import { NotebookProvider } from '@/state/NotebookProvider';
 import { readingOnlyInSight } from '@/state/onScreen';
 import { ToastProvider } from '@/state/toasts';
@@ -71,13 +73,14 @@ export function AppRoot(): ReactNode {
         {canDraw && opening.status === 'failed' && (
           <CannotOpen error={opening.error} onRetry={opening.retry} />
         )}
-        {canDraw && opening.status === 'open' && (
+        {canDraw && 'notebook' in opening && (
           <NotebookProvider notebook={opening.notebook}>
             <ToastProvider>
               <LayerStack>
                 <DialogProvider>
-                  <Screens />
-                  <Background />
+                  {opening.status === 'damaged' ? <DamagedScreen /> : <Screens />}
+                  {opening.status === 'open' && <Background />}
+                  <JobProgress />
                 </DialogProvider>
               </LayerStack>
             </ToastProvider>

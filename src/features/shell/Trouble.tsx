@@ -4,7 +4,7 @@ import { Button } from '@/components/Button';
 import { InnerHeader } from '@/components/Header';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
-import { Refusal } from '@/domain/refusal';
+import { explain, isOutOfSpace, Refusal } from '@/domain/refusal';
 
 export function OpenElsewhere(): ReactNode {
   return (
@@ -20,16 +20,12 @@ export function OpenElsewhere(): ReactNode {
 
 export function CannotOpen({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
   const cause =
-    error instanceof Refusal
-      ? error.message
-      : `The database said: ${String(error).replace(/^(Error: )+/, '')}.`;
+    error instanceof Refusal || isOutOfSpace(error)
+      ? explain(error, 'There is no room for it')
+      : `The database said: ${String(error).replace(/^(Error: )+/, '')}. Nothing in it has been changed.`;
   return (
     <Page>
-      <Notice
-        icon="alert-circle-outline"
-        title="Your notebook couldn’t be opened."
-        body={`${cause} Nothing in it has been changed.`}
-      >
+      <Notice icon="alert-circle-outline" title="Your notebook couldn’t be opened." body={cause}>
         <Button label="Retry" kind="main" onPress={onRetry} />
       </Notice>
     </Page>

@@ -54,6 +54,8 @@ const COPY_DRAFTS = `
 const COLUMNS = `
   ALTER TABLE settings ADD wantsDue INTEGER NOT NULL DEFAULT 1 CHECK (wantsDue IN (0, 1));
   ALTER TABLE settings ADD wantsBirthdays INTEGER NOT NULL DEFAULT 1 CHECK (wantsBirthdays IN (0, 1));
+  ALTER TABLE settings ADD lastExportAt TEXT;
+  ALTER TABLE settings ADD exportPutOffAt TEXT;
   -- What the app last wrote to the person's contact, as JSON.
   ALTER TABLE person ADD contactWritten TEXT`;
 
