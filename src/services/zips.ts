@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { listContents, subscribe, unzip, zip } from 'react-native-zip-archive';
@@ -52,7 +52,7 @@ function refuseAsBroken(): never {
 function readEnd(file: File, count: number): Uint8Array {
   const length = Math.min(Math.abs(count), file.size);
   if (length === 0) return new Uint8Array();
-  const handle = file.open();
+  const handle = file.open(FileMode.ReadOnly);
   try {
     if (count < 0) handle.offset = file.size - length;
     return handle.readBytes(length);

@@ -15,6 +15,7 @@ import type { Sql } from './database';
 import { insertAll, mustFind } from './fragments';
 import { getCard, saveCard } from './preferences';
 import { nullIfDamaged, salvageRows } from './salvage';
+import { DERIVED_TABLES } from './searchIndex';
 
 /** Each list in an export is named as its table, in the plural. */
 const tableOf = (list: ListName): string => list.slice(0, -1);
@@ -123,7 +124,7 @@ export async function restoreAll(
 
 export async function eraseAll(sql: Sql): Promise<void> {
   // Children first, so that no deletion has to cascade.
-  for (const table of ['draft', 'personSearch', 'noteSearch', ...STORED_LISTS.map(tableOf).reverse()]) {
+  for (const table of ['draft', ...STORED_LISTS.map(tableOf).reverse(), ...DERIVED_TABLES]) {
     await sql.run(`DELETE FROM ${table}`);
   }
   for (const table of ['myCard', 'settings']) await sql.run(`REPLACE INTO ${table} (id) VALUES (1)`);

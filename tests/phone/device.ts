@@ -2,7 +2,7 @@
 export { addressBook } from './fakes/contacts';
 export { CACHE, disk, DOCUMENTS, filesIn, putFile } from './fakes/fileSystem';
 export { motor } from './fakes/haptics';
-export { camera, imageIn } from './fakes/images';
+export { camera, imageIn, JPEG_START } from './fakes/images';
 export { links } from './fakes/linking';
 export { locale } from './fakes/localization';
 export { isAndroid } from './fakes/nativeModule';

@@ -10,6 +10,7 @@ import {
   DOCUMENTS,
   filesIn,
   isAndroid,
+  JPEG_START,
   links,
   locale,
   notificationCentre,
@@ -110,14 +111,15 @@ describe('Text and Call', () => {
 });
 
 describe('zips', () => {
-  const share = () => zips.share('export.zip', '{}', ['a.jpg'], ignore);
-  beforeEach(() => void putFile(`${DOCUMENTS}/photos/a.jpg`, new Uint8Array(5)));
+  const share = async () =>
+    (await zips.pack('export.zip', { json: '{}', photoNames: ['a.jpg'] }, ignore)).share();
+  beforeEach(() => void putFile(`${DOCUMENTS}/photos/a.jpg`, JPEG_START));
 
   test('a shared zip restores, leaves the user’s own file alone, and is cleared later', async () => {
     await share();
     disk.files.delete(`${DOCUMENTS}/photos/a.jpg`);
     disk.toPick = shareSheet.shared[0].bytes;
-    const opened = await zips.pick();
+    const opened = await (await zips.pick()).open();
     expect(Buffer.from(await opened.read('notebook.json')).toString()).toBe('{}');
     await opened.keepPhotos([{ path: 'photos/a.jpg', name: 'a.jpg' }], ignore);
     opened.close();
@@ -137,7 +139,7 @@ describe('zips', () => {
   test('picking nothing is no error, and a file that is no zip is refused and leaves nothing', async () => {
     expect(await zips.pick()).toBeNull();
     disk.toPick = new Uint8Array(5);
-    await expect(zips.pick()).rejects.toThrow(/isn’t a complete zip/);
+    await expect((await zips.pick()).open()).rejects.toThrow(/isn’t a zip/);
     expect(filesIn(CACHE)).toEqual([]);
   });
 });

@@ -6,6 +6,7 @@ import type { ListProps } from '@/components/SplitView';
 import { showWeekday } from '@/domain/calendar';
 import { showRecentDay } from '@/domain/occasion';
 import { GatheringBanner } from '@/entities/gatherings/GatheringBanner';
+import { ExportReminder, RestoreHint } from '@/entities/keeping/CopyHints';
 import { PersonRow } from '@/entities/people/PersonRow';
 import { useToday } from '@/state/useClock';
 import { usePeoplePages } from '@/state/usePeoplePages';
@@ -48,13 +49,16 @@ export function PeopleList({ selectedId, onOpen, searchField, searchResults }: P
             icon="people-outline"
             title="Add the first person you want to remember."
             body="Tap + below. A name and one detail are enough, and they stay on this device."
-          />
+          >
+            <RestoreHint />
+          </Notice>
         )
       }
     >
       <TabHeader label={showWeekday(today)} title="People" hasSearch={false} />
       {searchField}
       {!isSearching && <GatheringBanner />}
+      {!isSearching && <ExportReminder />}
     </ListPage>
   );
 }

@@ -83,6 +83,16 @@ class FileSystemFile extends FileSystemPath {
   async bytes() {
     return readFile(this.path);
   }
+  open() {
+    const bytes = readFile(this.path);
+    return {
+      offset: 0,
+      readBytes(length) {
+        return bytes.slice(this.offset, (this.offset += length));
+      },
+      close() {},
+    };
+  }
   targetIn(destination) {
     const isFolder = destination instanceof FileSystemDirectory;
     return isFolder ? posix.join(destination.path, posix.basename(this.path)) : destination.path;

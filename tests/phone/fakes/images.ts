@@ -13,10 +13,11 @@ export const camera = deviceState(() => ({
   pendingResult: null,
 }));
 
-export const imageIn = (bytes) => JSON.parse(Buffer.from(bytes).toString());
+export const JPEG_START = Uint8Array.of(0xff, 0xd8, 0xff);
+export const imageIn = (bytes) => JSON.parse(Buffer.from(bytes.subarray(JPEG_START.length)).toString());
 
 function save(library, image) {
-  const bytes = new Uint8Array(Buffer.from(JSON.stringify(image)));
+  const bytes = Uint8Array.of(...JPEG_START, ...Buffer.from(JSON.stringify(image)));
   return { ...image, uri: putFile(`${CACHE}/${library}/${randomUUID()}.jpg`, bytes) };
 }
 
