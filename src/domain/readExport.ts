@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import {
   APP_MARK,
+  DERIVED_LISTS,
   envelope,
   LIST_NAMES,
   LISTS,
@@ -100,7 +101,9 @@ export function readExport(bytes: Uint8Array): ExportedNotebook {
     throw new Refusal('That export is from a newer version of the app. Update the app to restore it.');
   }
   const isVersion1 = content.schemaVersion === 1;
-  const given: Entry = isVersion1 ? { ...content, schemaVersion: 2, meetings: [] } : content;
+  // Each version has lists that are worked out from the others, and so are not read.
+  const unread = Object.fromEntries((isVersion1 ? ['meetings'] : DERIVED_LISTS).map((list) => [list, []]));
+  const given: Entry = { ...content, ...unread, ...(isVersion1 && { schemaVersion: 2 }) };
   const notebook = {
     ...check(envelope, given),
     ...Object.fromEntries(LIST_NAMES.map((list) => [list, checkList(list, given[list])])),

@@ -13,6 +13,12 @@ test('a person survives a reload and a browser restart', async ({ launch }) => {
   await expect(app.row('Ravi')).toContainText('Keeps bees');
 });
 
+test('the browser is asked not to evict the notebook', async ({ app, page }) => {
+  await page.addInitScript('navigator.storage.persist = async () => (window.wasAsked = true)');
+  await app.open();
+  expect(await page.evaluate('window.wasAsked')).toBe(true);
+});
+
 test('a second tab waits for the first, and loses nothing', async ({ app, context }) => {
   await app.open();
   const second = drive(await context.newPage(), app.origin);

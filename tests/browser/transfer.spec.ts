@@ -53,7 +53,7 @@ test('each kind of bad zip gets a message naming the cause, and changes nothing'
     [zipOf({ ...files, '../outside.jpg': strToU8('x') }), /unsafe paths/],
     [zipOf({ ...files, 'photos/huge.jpg': new Uint8Array(11 * 1024 * 1024) }), /limit is 10 MB a photo/],
     [zipOf({ 'notebook.json': files['notebook.json'] }), /photo of .* is missing/],
-    [withJson({ places: [] }), /damaged at personPlaces.0.placeId/],
+    [withJson({ places: [] }), /damaged at \w+.\d+.placeId/],
   ]) {
     await giveFile(app, app.row('Restore'), zip);
     await expect(app.text(message)).toBeVisible();

@@ -9,7 +9,11 @@ const read = (change) => readExport(Buffer.from(JSON.stringify({ ...notebook, ..
 
 test('JSON saved again by Notepad reads the same', () => {
   const resaved = `\ufeff${JSON.stringify(notebook, null, '\t').replaceAll('\n', '\r\n')}\r\n`;
-  expect(readExport(Buffer.from(resaved))).toEqual(notebook);
+  expect(readExport(Buffer.from(resaved))).toEqual({ ...notebook, personPlaces: [], gatheringPersons: [] });
+});
+
+test('the summaries of meetings may be missing or stale', () => {
+  expect(read({ personPlaces: undefined, gatheringPersons: [{ personId: 'gone' }] })).toEqual(read({}));
 });
 
 test.each(['latin1', 'utf16le'])('JSON in %s is refused, not misread', (encoding) => {

@@ -123,7 +123,7 @@ test('a log without its database is kept from SQLite, which would delete it', as
   await press('Start afresh');
   await capture('Mei');
   await screen.findByRole('button', { name: row('Mei') });
-  expect(filesIn(`${DOCUMENTS}/SQLite`)).toEqual([expect.stringMatching(/^set-aside.*-wal$/)]);
+  expect(filesIn(`${DOCUMENTS}/SQLite/set-aside`)).toEqual([expect.stringMatching(/-wal$/)]);
 });
 
 test('Delete all that is killed at its first step finishes at the next launch', async () => {

@@ -20,7 +20,6 @@ export function DataSection(): ReactNode {
       type: 'RESET',
       payload: { index: 1, routes: [{ name: '(tabs)' }, { key, name }] },
     });
-    void setAside.refetch();
   });
   const when = lastExport
     ? `Last made ${showDate(lastExport)}.`

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useAsk } from '@/components/Dialog';
 import { showDate } from '@/domain/calendar';
@@ -38,6 +39,7 @@ interface DataActions {
 /** The jobs on the whole notebook, with their questions and their news. */
 export function useDataActions(onReplaced?: () => void): DataActions {
   const notebook = useNotebook();
+  const answers = useQueryClient();
   const attempt = useAttempt();
   const showToast = useShowToast();
   const offerUndo = useOfferUndo();
@@ -50,6 +52,7 @@ export function useDataActions(onReplaced?: () => void): DataActions {
   }
   function forgetOldNotebook(): void {
     offerUndo(null);
+    void answers.resetQueries();
     onReplaced?.();
   }
 

@@ -30,6 +30,8 @@ class NativeDatabase {
     try {
       const failure = sql && sqlite.failure(sql);
       if (failure) throw new Error(failure);
+      // sql.js cannot give back an empty or unreadable file as it was.
+      this.hasWritten ||= !!sql && !/^\s*(SELECT|PRAGMA (locking_mode|user_version$))/.test(sql);
       return work();
     } catch (error) {
       throw nativeError('ERR_INTERNAL_SQLITE_ERROR', `Error code 1: ${error.message}`);
@@ -37,12 +39,13 @@ class NativeDatabase {
   }
   close() {
     // Exporting closes the connection first, which rolls back what was not committed.
-    putFile(this.path, this.connection.export());
+    if (this.hasWritten) putFile(this.path, this.connection.export());
     this.connection.close();
     sqlite.open.delete(this);
   }
   async initAsync() {
     const bytes = disk.files.get(this.path);
+    if (!bytes) putFile(this.path, new Uint8Array());
     this.connection = new engine.Database(bytes && new Uint8Array(bytes));
     sqlite.open.add(this);
   }
