@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Image, StyleSheet, Text, View } from 'react-native';
 import { initials } from '@/domain/text';
 import { colour, corner, TINTS, typeface } from '@/theme/tokens';
@@ -17,10 +17,16 @@ interface Props {
 }
 
 export function Avatar({ name, seed = name, uri, size = 44 }: Props): ReactNode {
+  const [unreadable, setUnreadable] = useState<string>();
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor: tintOf(seed) }]}>
-      {uri ? (
-        <Image source={{ uri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
+      {uri && uri !== unreadable ? (
+        <Image
+          source={{ uri }}
+          onError={() => setUnreadable(uri)}
+          resizeMethod="resize"
+          style={StyleSheet.absoluteFill}
+        />
       ) : (
         <Text allowFontScaling={false} style={[styles.initials, { fontSize: size * 0.36 }]}>
           {initials(name)}
