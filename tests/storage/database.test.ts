@@ -17,7 +17,7 @@ test('a database from a newer version is refused and left as it was', async () =
 
 test('a file that is no database is refused', async () => {
   const connection = await connectInMemory(new Uint8Array(4096).fill(7));
-  await expect(openDatabase(connection, surroundings)).rejects.toThrow(/not a database/);
+  await expect(openDatabase(connection, surroundings)).rejects.toThrow(/damaged/);
 });
 
 const thenRun = (script) => [...MIGRATIONS, (sql) => sql.exec(script)];
