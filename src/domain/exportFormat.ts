@@ -20,7 +20,12 @@ export const SCHEMA_VERSION = 2;
 
 const id = z.string().regex(/^[\w-]{1,64}$/, 'Not an id.');
 const day = z.iso.date();
-const moment = z.iso.datetime({ offset: true }).transform((text) => new Date(text).toISOString());
+// Other programs write a space for the T, and an offset without its colon.
+const moment = z
+  .string()
+  .overwrite((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(z.iso.datetime({ offset: true }))
+  .transform((text) => new Date(text).toISOString());
 const orNull = <Rule extends z.ZodType>(rule: Rule): z.ZodDefault<z.ZodNullable<Rule>> =>
   rule.nullable().default(null);
 

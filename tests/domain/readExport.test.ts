@@ -12,6 +12,13 @@ test('JSON saved again by Notepad reads the same', () => {
   expect(readExport(Buffer.from(resaved))).toEqual({ ...notebook, personPlaces: [], gatheringPersons: [] });
 });
 
+test.each(['2027-06-10 18:30:00Z', '2027-06-10T20:30:00+0200'])(
+  'the time %s reads as it was meant',
+  (exportedAt) => {
+    expect(read({ exportedAt }).exportedAt).toBe('2027-06-10T18:30:00.000Z');
+  },
+);
+
 test('the summaries of meetings may be missing or stale', () => {
   expect(read({ personPlaces: undefined, gatheringPersons: [{ personId: 'gone' }] })).toEqual(read({}));
 });
