@@ -6,7 +6,7 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useId, useState } from 'react';
 import type { Notebook, Reads } from '@/storage/notebook';
 import { LIVE_KEY, useNotebook } from './NotebookProvider';
 import { useIsOnScreen } from './onScreen';
@@ -53,7 +53,9 @@ export function useLive<Name extends keyof Reads>(
   ...args: Parameters<Reads[Name]>
 ): Live<Answer<Name>> {
   const query = liveQuery(useNotebook(), useIsOnScreen(), name, ...args);
-  return useQuery({ ...query, placeholderData: keepPreviousData as never });
+  // Not shared: a covered screen's answer may be stale, and an editor would start from it.
+  const queryKey = [...query.queryKey, useId()];
+  return useQuery({ ...query, queryKey, placeholderData: keepPreviousData as never });
 }
 
 export const FIRST_PAGE = 30;
