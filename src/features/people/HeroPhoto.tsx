@@ -53,12 +53,19 @@ export function AddPhoto({ person }: { person: Person }): ReactNode {
     }
   }
   return (
-    <Touchable aria-label="Add photo" onPress={() => submit(() => attempt(add, 'Couldn’t add that photo'))}>
+    <View>
       <PersonAvatar person={{ ...person, photoUri: null }} size={76} />
-      <View style={styles.badge}>
-        <Icon name="camera-outline" size={15} />
-      </View>
-    </Touchable>
+      {/* Laid over the initials, which are no part of its name. */}
+      <Touchable
+        aria-label="Add photo"
+        onPress={() => submit(() => attempt(add, 'Couldn’t add that photo'))}
+        style={StyleSheet.absoluteFill}
+      >
+        <View style={styles.badge}>
+          <Icon name="camera-outline" size={15} />
+        </View>
+      </Touchable>
+    </View>
   );
 }
 
