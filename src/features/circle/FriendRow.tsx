@@ -39,11 +39,12 @@ export function FriendRow({ friend, today, onLog, ...row }: Props): ReactNode {
         )
       }
     >
-      <Status
-        dot={DOTS[friend.status]}
-        label={[friend.status, !isBirthdayNear && birthday].filter(Boolean).join(' · ')}
-      />
-      {isBirthdayNear && <Text face="chip">{birthday}</Text>}
+      <Status dot={DOTS[friend.status]} label={friend.status} />
+      {!!birthday && (
+        <Text face={isBirthdayNear ? 'chip' : 'caption'} tone={isBirthdayNear ? 'text' : 'textSoft'}>
+          {birthday}
+        </Text>
+      )}
       {!!stillDue && (
         <Text face="caption" tone="textSoft">
           {stillDue}

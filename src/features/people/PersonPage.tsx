@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, ButtonRow, RoundButton } from '@/components/Button';
 import { InnerHeader } from '@/components/Header';
@@ -26,6 +26,8 @@ function Person({ person, today }: { person: Profile; today: CalendarDate }): Re
   const confirmDeletion = useDeletion();
   const { leave } = usePane();
   const [open, setOpen] = useState<Entry | 'edit' | 'merge' | null>(null);
+  // The face and the actions are drawn first, so that full lists do not hold them up.
+  const showsLists = useDeferredValue(true, false);
   const close = (): void => setOpen(null);
   const remove = (): Promise<void> =>
     confirmDeletion(
@@ -42,18 +44,20 @@ function Person({ person, today }: { person: Profile; today: CalendarDate }): Re
       />
       <PersonHero person={person} today={today} onOpen={setOpen} />
       <PersonActions person={person} onLog={() => setOpen({ kind: 'connect' })} />
-      <PersonLists person={person} today={today} onOpen={setOpen} />
-      <View style={styles.foot}>
-        {contacts.isSupported && (
-          <View style={styles.centred}>
-            <ContactChip person={person} />
-          </View>
-        )}
-        <ButtonRow>
-          <Button label="Same person as…" kind="bare" onPress={() => setOpen('merge')} />
-          <Button label="Delete person" kind="bare" onPress={remove} />
-        </ButtonRow>
-      </View>
+      {showsLists && <PersonLists person={person} today={today} onOpen={setOpen} />}
+      {showsLists && (
+        <View style={styles.foot}>
+          {contacts.isSupported && (
+            <View style={styles.centred}>
+              <ContactChip person={person} />
+            </View>
+          )}
+          <ButtonRow>
+            <Button label="Same person as…" kind="bare" onPress={() => setOpen('merge')} />
+            <Button label="Delete person" kind="bare" onPress={remove} />
+          </ButtonRow>
+        </View>
+      )}
       {open === 'edit' && <EditSheet id={person.id} onClose={close} />}
       {open === 'merge' && <MergeSheet person={person} onClose={close} />}
       {open && typeof open === 'object' && <EntrySheet personId={person.id} entry={open} onClose={close} />}
