@@ -11,7 +11,7 @@ export interface KeptForm {
 
 /**
  * Keeps a form's changed fields as a draft under `key`, so that they come back after the app is shut down.
- * `alsoKept` go with them, changed or not. A key that holds a person's id is deleted with that person.
+ * `alsoKept` go with them, changed or not. A key with a person's id as its second word goes with that person.
  */
 export function useKeptForm<Values extends FieldValues>(
   form: UseFormReturn<Values>,

@@ -28,6 +28,12 @@ export async function mergeInto(
     otherId,
   );
   await sql.run(
+    `UPDATE OR IGNORE draft SET id = replace(id, ' ' || ?2, ' ' || ?1)
+     WHERE kind = 'form' AND instr(id || ' ', ' ' || ?2 || ' ')`,
+    keptId,
+    otherId,
+  );
+  await sql.run(
     `UPDATE person SET contactWritten = (SELECT contactWritten FROM person WHERE id = ?2)
      WHERE id = ?1 AND contactId IS NULL`,
     keptId,

@@ -61,10 +61,6 @@ export async function setPhoto(sql: Sql, id: string, photo: string | null): Prom
   await touchPerson(sql, id);
 }
 
-export async function setContactId(sql: Sql, id: string, contactId: string): Promise<void> {
-  await sql.run('UPDATE person SET contactId = ? WHERE id = ?', contactId, id);
-}
-
 export async function deletePerson(sql: Sql, id: string): Promise<void> {
   await sql.run('DELETE FROM person WHERE id = ?', id);
 }

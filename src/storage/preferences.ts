@@ -1,6 +1,6 @@
 import { accept, cardForm } from '@/domain/limits';
 import type { MyCard, Timestamp } from '@/domain/model';
-import type { Timetable } from '@/domain/reminders';
+import type { ReminderChoices, Timetable } from '@/domain/reminders';
 import type { Sql } from './database';
 import { mustFind } from './fragments';
 
@@ -13,19 +13,13 @@ export async function saveCard(sql: Sql, typed: MyCard): Promise<void> {
   await sql.run('UPDATE myCard SET name = ?, phone = ?, email = ?', name, phone, email);
 }
 
-export interface ReminderSettings {
-  hour: number;
-  wantsDue: boolean;
-  wantsBirthdays: boolean;
-}
-
-export async function getReminderSettings(sql: Sql): Promise<ReminderSettings> {
+export async function getReminderSettings(sql: Sql): Promise<ReminderChoices> {
   const query = 'SELECT reminderHour AS hour, wantsDue, wantsBirthdays FROM settings';
-  const { hour, wantsDue, wantsBirthdays } = await mustFind<ReminderSettings>(sql, 'setting', query);
+  const { hour, wantsDue, wantsBirthdays } = await mustFind<ReminderChoices>(sql, 'setting', query);
   return { hour, wantsDue: Boolean(wantsDue), wantsBirthdays: Boolean(wantsBirthdays) };
 }
 
-export async function setReminderSettings(sql: Sql, change: Partial<ReminderSettings>): Promise<void> {
+export async function setReminderSettings(sql: Sql, change: Partial<ReminderChoices>): Promise<void> {
   const { hour, wantsDue, wantsBirthdays } = { ...(await getReminderSettings(sql)), ...change };
   const update = 'UPDATE settings SET reminderHour = ?, wantsDue = ?, wantsBirthdays = ?';
   await sql.run(update, hour, Number(wantsDue), Number(wantsBirthdays));

@@ -65,3 +65,14 @@ test('a failure at any statement of a merge changes nothing', async () => {
   await expect(merge()).rejects.toThrow('no longer in the notebook');
   await expect(notebook.mergeInto(kept, kept, {})).rejects.toThrow('Choose someone else');
 });
+
+test('a form’s draft follows its person through a merge, and is deleted with them', async () => {
+  const { notebook, kept, other } = await twoPriyas();
+  await notebook.keepDraft('form', `detail ${other}`, { text: 'Half a thought' });
+  await notebook.keepDraft('form', 'new gathering', { name: 'Fair' });
+  await notebook.mergeInto(kept, other, {});
+  expect(await notebook.getDraft(`detail ${kept}`)).toEqual({ text: 'Half a thought' });
+  await notebook.deletePerson(kept);
+  expect(await notebook.getDraft(`detail ${kept}`)).toBeNull();
+  expect(await notebook.getDraft('new gathering')).toEqual({ name: 'Fair' });
+});

@@ -87,7 +87,10 @@ test('random actions keep every invariant, and export then restore gives back th
         ...exported,
         exportedAt: 0,
       });
-      expect(await fresh.notebook.listPeople(99)).toEqual(await old.notebook.listPeople(99));
+      // A restore numbers the rows afresh, in the same order.
+      const listed = async ({ notebook }) =>
+        (await notebook.listPeople(99)).map((row) => ({ ...row, seq: 0 }));
+      expect(await listed(fresh)).toEqual(await listed(old));
     }),
     { seed: 1, numRuns: 25, endOnFailure: true },
   );

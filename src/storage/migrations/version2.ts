@@ -40,7 +40,10 @@ const DRAFTS = `
     id TEXT NOT NULL PRIMARY KEY,
     kind TEXT NOT NULL,
     content TEXT NOT NULL CHECK (json_valid(content))
-  ) STRICT`;
+  ) STRICT;
+  CREATE TRIGGER formsGoWithPerson AFTER DELETE ON person BEGIN
+    DELETE FROM draft WHERE kind = 'form' AND instr(id || ' ', ' ' || OLD.id || ' ');
+  END`;
 const COPY_DRAFTS = `
   INSERT INTO draft (id, kind, content)
   SELECT id, 'capture', json_object(

@@ -23,9 +23,6 @@ const TABLES = `
     holders TEXT NOT NULL,
     UNIQUE (shelf, word, sound)
   ) STRICT;
-  CREATE TRIGGER noWordWithoutPeople AFTER DELETE ON personSearch WHEN NOT EXISTS (SELECT 1 FROM personSearch) BEGIN
-    DELETE FROM searchWord;
-  END;
 
   CREATE TABLE staleText (kind TEXT NOT NULL, seq INTEGER NOT NULL, PRIMARY KEY (kind, seq)) STRICT, WITHOUT ROWID;`;
 
