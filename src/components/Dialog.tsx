@@ -24,21 +24,24 @@ export interface Question {
   isDestructive?: boolean;
 }
 
+/** Null when the question was closed with neither button. */
+export type Answer = boolean | null;
+
 interface Asking {
   key: number;
   question: Question;
   /** The page that asked. The question waits while another is in view. */
   page: ContextType<typeof NavigationContext>;
-  resolve(isYes: boolean): void;
+  resolve(answer: Answer): void;
 }
 
-function Dialog({ asking, onAnswer }: { asking: Asking; onAnswer(isYes: boolean): void }): ReactNode {
+function Dialog({ asking, onAnswer }: { asking: Asking; onAnswer(answer: Answer): void }): ReactNode {
   const { title, body, yes, no = 'Cancel', isDestructive } = asking.question;
   const { top, bottom } = useSafeAreaInsets();
-  const decline = (): void => onAnswer(false);
-  useEffect(() => asking.page?.addListener('beforeRemove', decline));
+  const dismiss = (): void => onAnswer(null);
+  useEffect(() => asking.page?.addListener('beforeRemove', dismiss));
   return (
-    <Layer label={title} onDismiss={decline}>
+    <Layer label={title} onDismiss={dismiss}>
       <View style={[styles.stage, { marginTop: top, marginBottom: bottom }]}>
         <LayerToasts />
         <ScrollView
@@ -51,7 +54,7 @@ function Dialog({ asking, onAnswer }: { asking: Asking; onAnswer(isYes: boolean)
           </Text>
           {!!body && <Text tone="textSoft">{body}</Text>}
           <ButtonRow>
-            <Button label={no} onPress={decline} />
+            <Button label={no} onPress={() => onAnswer(false)} />
             <Button label={yes} kind={isDestructive ? 'danger' : 'main'} onPress={() => onAnswer(true)} />
           </ButtonRow>
         </ScrollView>
@@ -60,22 +63,22 @@ function Dialog({ asking, onAnswer }: { asking: Asking; onAnswer(isYes: boolean)
   );
 }
 
-const PutQuestion = createContext<(asking: Omit<Asking, 'key'>) => void>(({ resolve }) => resolve(false));
+const PutQuestion = createContext<(asking: Omit<Asking, 'key'>) => void>(({ resolve }) => resolve(null));
 
 /** A second question lies over the first, and each gets its own answer once it has gone. */
 export function DialogProvider({ children }: { children: ReactNode }): ReactNode {
   const [open, setOpen] = useState<Asking[]>([]);
   const count = useRef(0);
-  const answers = useRef(new Map<Asking, boolean>());
+  const answers = useRef(new Map<Asking, Answer>());
   const put = useCallback((asking: Omit<Asking, 'key'>) => {
     const key = count.current++;
     setOpen((others) => [...others, { ...asking, key }]);
   }, []);
   useEffect(() => {
-    for (const [asking, isYes] of answers.current) {
+    for (const [asking, answer] of answers.current) {
       if (open.includes(asking)) continue;
       answers.current.delete(asking);
-      asking.resolve(isYes);
+      asking.resolve(answer);
     }
   }, [open]);
   return (
@@ -85,8 +88,8 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
         <NavigationContext key={asking.key} value={asking.page}>
           <Dialog
             asking={asking}
-            onAnswer={(isYes) => {
-              answers.current.set(asking, isYes);
+            onAnswer={(answer) => {
+              answers.current.set(asking, answer);
               setOpen((all) => all.filter((other) => other !== asking));
             }}
           />
@@ -96,7 +99,7 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
   );
 }
 
-export function useAsk(): (question: Question) => Promise<boolean> {
+export function useAsk(): (question: Question) => Promise<Answer> {
   const put = use(PutQuestion);
   const page = use(NavigationContext);
   return (question) =>

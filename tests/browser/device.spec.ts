@@ -70,6 +70,9 @@ test.describe('on a phone’s stand-ins', () => {
     await meet(app, 'Ana');
     await edit(app, () => app.field('Phone').fill('06 39 98 00 01'));
     await app.tap('Save to contacts');
+    await expect(app.button('New contact')).toBeVisible();
+    await page.keyboard.press('Escape');
+    await app.tap('Save to contacts');
     await app.tap('Share the contact');
     await app.dialog('Which contact?').getByRole('button', { name: 'Ana' }).click();
     await expect(app.text('Updated Ana in your contacts: added the number')).toBeVisible();

@@ -54,7 +54,7 @@ export function ContactChip({ person }: { person: Person }): ReactNode {
     );
     if (found.kind === 'decided') await write(found.contact);
     else if (found.kind === 'doubtful') setCandidates(found.candidates);
-    else {
+    else if (found.kind === 'denied') {
       const action = { label: 'Open Settings', onPress: () => attempt(openSystemSettings) };
       showToast({ message: 'Allow Contacts in Settings to save people', isError: true, action });
     }

@@ -1,3 +1,4 @@
+import type { Answer } from '@/components/Dialog';
 import {
   describeSave,
   numbersOf,
@@ -20,6 +21,7 @@ import type { Notebook } from '@/storage/notebook';
 
 export type ContactSearch =
   | { kind: 'denied' }
+  | { kind: 'cancelled' }
   /** A null contact is a new one. */
   | { kind: 'decided'; contact: DeviceContact | null }
   | { kind: 'doubtful'; candidates: DeviceContact[] };
@@ -28,7 +30,7 @@ export type ContactSearch =
 export async function findContact(
   notebook: Notebook,
   person: Person,
-  wantsToShareMore: () => Promise<boolean>,
+  wantsToShareMore: () => Promise<Answer>,
 ): Promise<ContactSearch> {
   const access = await contacts.askForAccess();
   if (access === 'denied') return { kind: 'denied' };
@@ -36,7 +38,9 @@ export async function findContact(
   const look = async (): Promise<ContactMatch> =>
     matchContact({ ...person, contactId }, await contacts.list(), deviceRegion(), written);
   let match = await look();
-  if (match.kind === 'none' && access === 'limited' && (await wantsToShareMore())) {
+  const sharesMore = match.kind === 'none' && access === 'limited' && (await wantsToShareMore());
+  if (sharesMore === null) return { kind: 'cancelled' };
+  if (sharesMore) {
     await contacts.offerToShareMore();
     match = await look();
   }
