@@ -11,7 +11,11 @@ async function newNote(app) {
   await expect(app.field('Note')).toBeFocused();
 }
 
-for (const [opener, field] of [['Log connect', 'What stuck']]) {
+for (const [opener, field] of [
+  ['Log connect', 'What stuck'],
+  ['Add detail', 'Detail'],
+  ['Add gift idea', 'Gift idea'],
+]) {
   test(`"${field}" comes back after a shutdown, until it is saved`, async ({ app, page }) => {
     await app.open();
     await meet(app, 'Ana');
@@ -142,6 +146,7 @@ test.describe('the mic', () => {
   for (const [opener, field] of [
     ['Log connect', 'What stuck'],
     ['Add note', 'Note'],
+    ['Add detail', 'Detail'],
   ]) {
     test(`adds to "${field}"`, async ({ app, page }) => {
       await app.open();

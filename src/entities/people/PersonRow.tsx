@@ -1,10 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Avatar } from '@/components/Avatar';
 import { Row, type RowProps } from '@/components/Row';
 import { Text } from '@/components/Text';
 import type { PersonSummary } from '@/domain/model';
-import { photoFiles } from '@/services/photoFiles';
+import { usePhotoUri } from './usePhotoUri';
 
 interface AvatarProps {
   person: Pick<PersonSummary, 'name' | 'photoUri'> & { id?: string };
@@ -20,8 +19,7 @@ function PhotoAvatar({
   seed: string | undefined;
   size: number | undefined;
 }): ReactNode {
-  const { data } = useQuery({ queryKey: ['photo', photo], queryFn: () => photoFiles.uriOf(photo) });
-  return <Avatar {...avatar} uri={data} />;
+  return <Avatar {...avatar} uri={usePhotoUri(photo).data} />;
 }
 
 export function PersonAvatar({ person: { id, name, photoUri }, size }: AvatarProps): ReactNode {

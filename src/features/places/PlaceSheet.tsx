@@ -18,6 +18,7 @@ export function PlaceSheet({ place, onClose }: { place?: Place; onClose(): void 
       label="Place name"
       rule={placeName}
       initial={place?.name}
+      draftKey={place ? undefined : 'new place'}
       onSave={(name) => (place ? notebook.editPlace(place.id, name, kind) : notebook.addPlace(name, kind))}
       onClose={onClose}
     >
