@@ -1,9 +1,12 @@
 import { cpSync, readdirSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { projectRoot, run } from './run.mjs';
+import { splitScript } from './splitScript.mjs';
 
 const [folder = 'dist', ...flags] = process.argv.slice(2);
 run('expo', ['export', '--platform', 'web', '--output-dir', folder, ...flags]);
+// A build with flags, such as source maps, is for debugging and stays whole.
+if (flags.length === 0) splitScript(join(projectRoot, folder));
 
 // The same page stands at every route, so links and reloads work on a server with no rewrite rules.
 const routes = readdirSync(join(projectRoot, 'src/app'), { recursive: true })

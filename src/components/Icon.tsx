@@ -1,11 +1,11 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
-import { colour } from '@/theme/tokens';
+import { Text } from 'react-native';
+import { colour, ICON_FAMILY } from '@/theme/tokens';
+import glyphs from './iconGlyphs.json';
 import type { Tone } from './Text';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
-
-export const ICON_FONT = Ionicons.font;
+/** To use another of the Ionicons, write its name and run `node scripts/icons.mjs`. */
+export type IconName = keyof typeof glyphs;
 
 export function Icon({
   name,
@@ -16,5 +16,14 @@ export function Icon({
   size?: number;
   tone?: Tone;
 }): ReactNode {
-  return <Ionicons aria-hidden name={name} size={size} color={colour[tone]} />;
+  return (
+    <Text
+      aria-hidden
+      selectable={false}
+      allowFontScaling={false}
+      style={{ fontFamily: ICON_FAMILY, fontSize: size, color: colour[tone] }}
+    >
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
+  );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { figure } from '@/domain/text';
 import { colour, corner, space } from '@/theme/tokens';
 import { RoundButton } from './Button';
 import { Text } from './Text';
@@ -20,7 +21,7 @@ export function Section({ label, count, onAdd, children }: Props): ReactNode {
         </Text>
         {!!count && (
           <Text face="caption" tone="textSoft" style={styles.count}>
-            {count.toLocaleString('en')}
+            {figure(count)}
           </Text>
         )}
         <View style={styles.rule} />

@@ -1,4 +1,4 @@
-import { LIMITS } from './limits';
+import { LIMITS } from './lengths';
 import { countCodePoints, tidyLine } from './text';
 
 type Parameter = string | string[] | undefined;

@@ -2,7 +2,7 @@ import { showBirthday } from './birthdays';
 import { showDay } from './calendar';
 import { chipsOf, distinct, factsOf, filingOf, fits, keyOf, type Draft, type Fact } from './draft';
 import type { Reader, Split } from './draftSpeech';
-import { LIMITS } from './limits';
+import { LIMITS } from './lengths';
 import type { CalendarDate } from './model';
 import { tidyLine } from './text';
 

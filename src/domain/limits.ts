@@ -1,33 +1,17 @@
 import { z } from 'zod';
+import { LIMITS } from './lengths';
 import { Refusal } from './refusal';
-import { countCodePoints, hasVisibleText, tidyBody, tidyLine } from './text';
-
-/** In Unicode code points. */
-export const LIMITS = {
-  name: 100,
-  detail: 500,
-  note: 20_000,
-  tag: 40,
-  gift: 200,
-  stuck: 1_000,
-  gathering: 80,
-  place: 80,
-  phone: 40,
-  email: 254,
-  search: 200,
-  link: 10_000,
-} as const;
+import { countCodePoints, figure, hasVisibleText, tidyBody, tidyLine } from './text';
 
 export type TextRule = z.ZodType<string, string>;
 
 function limited(subject: string, limit: number, tidy: (text: string) => string = tidyLine): z.ZodString {
-  const show = (count: number): string => count.toLocaleString('en');
   return z
     .string()
     .overwrite(tidy)
     .refine((text) => countCodePoints(text) <= limit, {
       error: ({ input }) =>
-        `${subject} can have up to ${show(limit)} characters. This has ${show(countCodePoints(String(input)))}.`,
+        `${subject} can have up to ${figure(limit)} characters. This has ${figure(countCodePoints(String(input)))}.`,
     });
 }
 

@@ -8,6 +8,7 @@ import {
   type ListName,
 } from './exportFormat';
 import type { Timestamp } from './model';
+import { figure } from './text';
 
 /** How many entries damage has cost. Infinity stands for an unknown number. */
 export type Losses = Partial<Record<ListName | 'myCard' | 'settings', number>>;
@@ -30,7 +31,7 @@ export function describeLosses(losses: Losses): string[] {
   const counted = LIST_NAMES.flatMap((list) => {
     const [count = 0, nouns] = [losses[list], NOUNS[list]];
     if (count === 0 || !nouns) return [];
-    return `${count === Infinity ? 'some' : count.toLocaleString('en')} ${nouns[count === 1 ? 0 : 1]}`;
+    return `${count === Infinity ? 'some' : figure(count)} ${nouns[count === 1 ? 0 : 1]}`;
   });
   return [
     ...counted,

@@ -1,4 +1,4 @@
-import { countCodePoints } from './text';
+import { countCodePoints, figure } from './text';
 
 /** Five times what the longest field holds. Beyond it, each key would take seconds. */
 const LONGEST_IN_A_FIELD = 5_000;
@@ -6,7 +6,7 @@ const LONGEST_IN_A_FIELD = 5_000;
 /** Why a field does not take this change at all. Text that is only somewhat too long stays, to be shortened. */
 export function pasteProblem(before: string, after: string): string | undefined {
   if (after.length <= LONGEST_IN_A_FIELD || after.length <= before.length) return undefined;
-  return `That would be ${countCodePoints(after).toLocaleString('en')} characters, far more than fits here, so it wasn’t added.`;
+  return `That would be ${figure(countCodePoints(after))} characters, far more than fits here, so it wasn’t added.`;
 }
 
 /** The changed text with just as much of the addition as the limit allows. What was there is never cut. */

@@ -1,4 +1,9 @@
-import type * as Library from 'libphonenumber-js/min';
+import {
+  findPhoneNumbersInText,
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+  type CountryCode,
+} from 'libphonenumber-js/min';
 import { westernDigits } from './text';
 
 /** One number out of a phone field, which is free text. */
@@ -16,14 +21,10 @@ const SPELLED = /(?<![\d+][ .-]?)(?:\+?1[ .-]?)?\(?8\d\d\)?[ .-](?:[a-z\d][.-]?)
 const NOT_DIALLED = /\b\d(?:st|nd|rd|th)\b|(?<=\d[ ,(]*)(?:x|ext\.?|extension|,,|#) ?\d+/gi;
 const DIGIT_GROUPS = /(?:\(\+?\d+\)|(?:\+ ?)?\d)(?:[ ./-]*(?:\(\d+\)|\d))*/g;
 
-// Required on first use: the pages that dial are loaded at launch, and its tables are large.
-// eslint-disable-next-line @typescript-eslint/no-require-imports
-const library = (): typeof Library => require('libphonenumber-js/min') as typeof Library;
-
 const countDigits = (text: string): number => text.replace(/\D/g, '').length;
 
-function inRegion(region: string | null): { defaultCountry?: Library.CountryCode } {
-  return region !== null && library().isSupportedCountry(region) ? { defaultCountry: region } : {};
+function inRegion(region: string | null): { defaultCountry?: CountryCode } {
+  return region !== null && isSupportedCountry(region) ? { defaultCountry: region } : {};
 }
 
 /** "1-800-FLOWERS" as a keypad types it. The library reads no letters. */
@@ -35,7 +36,7 @@ function onKeypad(spelled: string): string {
 function numbersIn(run: string, region: string | null): string[] {
   // Two numbers in the same pattern, which the library cannot part when spaces are all they have between them.
   const twin = /^(.+)[ /]+\1$/.exec(run.replace(/\d/g, '0'))?.[1]?.trim() ?? '';
-  const [first] = library().findPhoneNumbersInText(run, inRegion(region));
+  const [first] = findPhoneNumbersInText(run, inRegion(region));
   const known = first?.startsAt === 0 ? run.slice(0, first.endsAt) : '';
   const head = [known, run.slice(0, twin.length)].find((part) => countDigits(part) >= FEWEST_DIGITS.whole);
   if (head === undefined) return [run];
@@ -45,11 +46,11 @@ function numbersIn(run: string, region: string | null): string[] {
 
 function dialling(shown: string): string {
   const digits = shown.replace(/[^\d+]/g, '');
-  return library().parsePhoneNumberFromString(digits)?.number ?? digits;
+  return parsePhoneNumberFromString(digits)?.number ?? digits;
 }
 
 function phoneKey({ dialled }: PhoneNumber, region: string | null): string {
-  return library().parsePhoneNumberFromString(dialled, inRegion(region))?.number ?? dialled;
+  return parsePhoneNumberFromString(dialled, inRegion(region))?.number ?? dialled;
 }
 
 /** Every different number in the field, in order, without labels and extensions. */

@@ -63,8 +63,13 @@ export function initials(name: string): string {
   return `${letters[0] ?? '?'}${letters.length > 1 ? letters.at(-1) : ''}`.toUpperCase();
 }
 
+/** A whole number as in "10,000". The first use of `Intl` would cost the launch a frame. */
+export function figure(count: number): string {
+  return String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+}
+
 export function countPeople(count: number): string {
-  return count === 1 ? '1 person' : `${count.toLocaleString('en')} people`;
+  return count === 1 ? '1 person' : `${figure(count)} people`;
 }
 
 const NAMES_LISTED = 5;

@@ -1,4 +1,5 @@
 import { Refusal } from './refusal';
+import { figure } from './text';
 
 export const JSON_FILE = 'notebook.json';
 export const PHOTO_FOLDER = 'photos';
@@ -34,7 +35,7 @@ export function checkTotalSize(bytes: number): void {
 }
 
 export function checkFileCount(count: number): void {
-  if (count > MAX_FILES) throw tooLarge(`${MAX_FILES.toLocaleString('en')} files`);
+  if (count > MAX_FILES) throw tooLarge(`${figure(MAX_FILES)} files`);
 }
 
 /** Enough of a file's start to tell what it is, and of a zip's end to hold its closing record. */

@@ -43,6 +43,7 @@ export async function pickPhoto(source: 'camera' | 'library', personId: string):
 
 /** The photo that was being taken when Android shut the app down to make room for the camera. */
 export async function recoverPhoto(): Promise<{ personId: string; uri: string } | null> {
+  if (Platform.OS !== 'android') return null;
   const pending = await ImagePicker.getPendingResultAsync();
   const picked = pending && 'assets' in pending ? pending.assets?.[0] : undefined;
   const personId = picked && recallSubject();

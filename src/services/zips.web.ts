@@ -1,7 +1,6 @@
 import {
   BlobReader,
   BlobWriter,
-  configure,
   TextReader,
   ZipReader,
   ZipWriter,
@@ -25,7 +24,7 @@ import { readPhoto, writePhoto } from './photoFiles.web';
 import type { OpenZip, Zips } from './zips.types';
 
 // The browser's own compression streams do the work.
-configure({ useWebWorkers: false });
+const NO_WORKERS = { useWebWorkers: false };
 
 let lastDownload = '';
 
@@ -61,6 +60,7 @@ async function open(file: File): Promise<OpenZip> {
   checkEnds(await bytesOf(file.slice(0, HEAD_BYTES)), await bytesOf(file.slice(-TAIL_BYTES)));
   // The app's own check of the paths gives the clearer message.
   const reader = new ZipReader<Blob>(new BlobReader(file), {
+    ...NO_WORKERS,
     checkCrc32: true,
     filenameValidation: 'tolerant',
   });
@@ -97,7 +97,7 @@ async function open(file: File): Promise<OpenZip> {
 
 export const zips: Zips = {
   async pack(fileName, contents, onProgress) {
-    const writer = new ZipWriter(new BlobWriter('application/zip'));
+    const writer = new ZipWriter(new BlobWriter('application/zip'), NO_WORKERS);
     if ('json' in contents) await writer.add(JSON_FILE, new TextReader(contents.json));
     else
       for (const file of await listDatabaseFiles(contents.database))

@@ -1,7 +1,16 @@
-import { focusManager, QueryClient, QueryClientProvider, type Query } from '@tanstack/react-query';
+import {
+  focusManager,
+  notifyManager,
+  QueryClient,
+  QueryClientProvider,
+  type Query,
+} from '@tanstack/react-query';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import type { Notebook, Reads } from '@/storage/notebook';
 import { useAppPresence } from './useAppPresence';
+
+// The default waits for a timer, which costs a frame on every read.
+notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
 const NotebookContext = createContext<Notebook | null>(null);
 

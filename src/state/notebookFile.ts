@@ -14,14 +14,15 @@ import { createReopenable } from '@/storage/reopenable';
 import { createSignal } from './signal';
 
 export type Opening =
-  | { status: 'opening' | 'waiting' }
-  | { status: 'open' | 'damaged'; notebook: Notebook }
+  | { status: 'waiting' }
+  /** While it is opening, the notebook's reads wait. */
+  | { status: 'opening' | 'open' | 'damaged'; notebook: Notebook }
   | { status: 'failed'; error: unknown; retry(): void };
 
 // These outlive the components: Android can rebuild the screens while the connection stays open.
-export const opening = createSignal<Opening>({ status: 'opening' });
 const database = createReopenable();
 const notebook = createNotebook(database);
+export const opening = createSignal<Opening>({ status: 'opening', notebook });
 let hasBegun = false;
 
 const surroundings = { now: () => new Date(), newId };

@@ -1,6 +1,5 @@
 import {
   keepPreviousData,
-  notifyManager,
   replaceEqualDeep,
   useQuery,
   type UseQueryOptions,
@@ -10,9 +9,6 @@ import { useId, useState } from 'react';
 import type { Notebook, Reads } from '@/storage/notebook';
 import { LIVE_KEY, useNotebook } from './NotebookProvider';
 import { useIsOnScreen } from './onScreen';
-
-// The default waits for a timer, which costs a frame on every read.
-notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 
 export type Live<Data> = UseQueryResult<Data>;
 type Answer<Name extends keyof Reads> = Awaited<ReturnType<Reads[Name]>>;

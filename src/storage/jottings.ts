@@ -1,12 +1,13 @@
-import { accept, detailText, giftText } from '@/domain/limits';
+import { accept, detailText, giftText, type TextRule } from '@/domain/limits';
 import type { Detail } from '@/domain/model';
 import type { Sql } from './database';
 import { insertAll, touchPerson } from './fragments';
 import { putRowBack, removeRow, type RemovedRow } from './removals';
 
 /** The two kinds of one-line entry on a person, by the name of their table. */
-export const JOTTING_RULES = { detail: detailText, giftIdea: giftText };
-export type JottingKind = keyof typeof JOTTING_RULES;
+export type JottingKind = 'detail' | 'giftIdea';
+
+export const ruleFor = (kind: JottingKind): TextRule => (kind === 'detail' ? detailText : giftText);
 
 /** Only a gift idea has `done`. */
 export type Jotting = Detail & { done?: boolean };
@@ -32,7 +33,7 @@ export async function addJotting(
   typed: string,
 ): Promise<void> {
   await touchPerson(sql, personId);
-  const jotting = { id: sql.newId(), personId, text: accept(JOTTING_RULES[kind], typed) };
+  const jotting = { id: sql.newId(), personId, text: accept(ruleFor(kind), typed) };
   await insertAll(sql, kind, [kind === 'detail' ? { ...jotting, createdAt: sql.now } : jotting]);
 }
 
@@ -44,7 +45,7 @@ export async function editJotting(
   typed: string,
 ): Promise<void> {
   const update = `UPDATE ${kind} SET text = ? WHERE id = ? AND personId = ?`;
-  await sql.run(update, accept(JOTTING_RULES[kind], typed), id, personId);
+  await sql.run(update, accept(ruleFor(kind), typed), id, personId);
   await touchPerson(sql, personId);
 }
 

@@ -1,4 +1,4 @@
-import { LIMITS } from '@/domain/limits';
+import { LIMITS } from '@/domain/lengths';
 import type { PersonSummary } from '@/domain/model';
 import { findNamesakes, matchName, NEAR_NAME } from '@/domain/namesakes';
 import { countCodePoints, searchWords } from '@/domain/text';

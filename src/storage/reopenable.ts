@@ -22,13 +22,12 @@ export function createReopenable(): Reopenable {
       return () => listeners.delete(listener);
     },
     async reopen(open) {
+      const isFirst = current === undefined;
       // A damaged file may fail to close, and is let go all the same.
-      current = opened()
-        .then((old) => old.close())
-        .then(open, open);
+      current = current ? current.then((old) => old.close()).then(open, open) : open();
       const database = await current;
       database.onCommit(announce);
-      if (listeners.size === 0) return;
+      if (isFirst) return;
       const everything = await database.read((sql) =>
         sql.all<{ name: string }>('SELECT name FROM sqlite_schema'),
       );

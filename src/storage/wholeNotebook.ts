@@ -20,7 +20,7 @@ import { DERIVED_TABLES } from './searchIndex';
 /** Each list in an export is named as its table, in the plural. */
 const tableOf = (list: ListName): string => list.slice(0, -1);
 
-const STORED_LISTS = LIST_NAMES.filter((list) => !DERIVED_LISTS.includes(list));
+const storedLists = (): ListName[] => LIST_NAMES.filter((list) => !DERIVED_LISTS.includes(list));
 
 const NO_CARD = { name: '', phone: '', email: '' };
 const USUAL_SETTINGS = { reminderHour: 9, lastReminderRun: null, wantsDue: true, wantsBirthdays: true };
@@ -29,7 +29,7 @@ const USUAL_SETTINGS = { reminderHour: 9, lastReminderRun: null, wantsDue: true,
 export async function exportAll(sql: Sql, losses: Losses = {}): Promise<ExportedNotebook> {
   async function readList(list: ListName): Promise<unknown[]> {
     const [table, columns] = [tableOf(list), Object.keys(LISTS[list].shape).join(', ')];
-    const isStored = STORED_LISTS.includes(list);
+    const isStored = storedLists().includes(list);
     const query = `SELECT ${columns} FROM ${table} ORDER BY ${isStored ? 'rowid' : 'position'}`;
     const all = await sql.all(query).catch(nullIfDamaged);
     if (all) return all;
@@ -110,7 +110,7 @@ export async function restoreAll(
     })),
     gatherings: notebook.gatherings.map((gathering) => ({ ...gathering, folded: '' })),
   };
-  for (const list of STORED_LISTS) await insertAll(sql, tableOf(list), rows[list]);
+  for (const list of storedLists()) await insertAll(sql, tableOf(list), rows[list]);
 
   const typed = Object.entries(await getCard(sql)).filter(([, text]) => text !== '');
   await saveCard(sql, { ...notebook.myCard, ...Object.fromEntries(typed) });
@@ -124,7 +124,7 @@ export async function restoreAll(
 
 export async function eraseAll(sql: Sql): Promise<void> {
   // Children first, so that no deletion has to cascade.
-  for (const table of ['draft', ...STORED_LISTS.map(tableOf).reverse(), ...DERIVED_TABLES]) {
+  for (const table of ['draft', ...storedLists().map(tableOf).reverse(), ...DERIVED_TABLES]) {
     await sql.run(`DELETE FROM ${table}`);
   }
   for (const table of ['myCard', 'settings']) await sql.run(`REPLACE INTO ${table} (id) VALUES (1)`);

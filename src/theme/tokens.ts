@@ -76,6 +76,8 @@ const font = {
   semibold: 'GolosText_600SemiBold',
 } as const;
 
+export const ICON_FAMILY = 'NotebookIcons';
+
 /** Titles are large already, and grow with the system's text size only this far. */
 export const TITLE_SCALE_LIMIT = 1.4;
 

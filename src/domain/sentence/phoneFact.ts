@@ -1,5 +1,5 @@
 import { isSupportedCountry, isValidPhoneNumber } from 'libphonenumber-js/min';
-import { LIMITS } from '../limits';
+import { LIMITS } from '../lengths';
 import { isSomeoneElses } from './ownership';
 import { readDigits } from './spokenDigits';
 import { keysOf, tokenAt, type Span, type Token } from './tokens';

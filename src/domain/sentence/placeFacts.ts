@@ -1,4 +1,4 @@
-import { LIMITS } from '../limits';
+import { LIMITS } from '../lengths';
 import { capitalise } from '../text';
 import { PREPOSITIONS, setOf } from './grammarWords';
 import { isVerbStem } from './lexicon';

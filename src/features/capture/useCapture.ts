@@ -6,9 +6,10 @@ import type { CaptureEvent, CaptureState } from '@/domain/capture';
 import { readCaptureLink, type CaptureLink } from '@/domain/captureLink';
 import { needsReading } from '@/domain/captureOffers';
 import type { Field, Reader, Target } from '@/domain/draftSpeech';
-import { captureForm, LIMITS, problemWith } from '@/domain/limits';
+import { LIMITS } from '@/domain/lengths';
+import { captureForm, problemWith } from '@/domain/limits';
 import { selectedIn } from '@/domain/spokenText';
-import { tidyLine } from '@/domain/text';
+import { figure, tidyLine } from '@/domain/text';
 import { useDictation, type Dictation } from '@/state/useDictation';
 import { useCaptureState, type CaptureStart } from './useCaptureState';
 import { useReader } from './useReader';
@@ -27,7 +28,7 @@ export interface CaptureSession extends Saving {
   fieldProps(field: Field): Partial<FieldProps>;
 }
 
-const LINK_TOO_LONG = `That link has more than ${LIMITS.link.toLocaleString('en')} characters, so it wasn’t used.`;
+const LINK_TOO_LONG = `That link has more than ${figure(LIMITS.link)} characters, so it wasn’t used.`;
 const NO_LINK: CaptureLink = { name: undefined, detail: undefined, text: undefined };
 
 /** Calls back with each link's words. They are then taken off the route, so that the same link can come again. */

@@ -9,7 +9,7 @@ import { TickRow } from '@/components/TickRow';
 import { RHYTHMS } from '@/domain/circle';
 import { tagLabel } from '@/domain/limits';
 import type { PersonForm } from '@/domain/personForm';
-import { uniqueKey } from '@/domain/text';
+import { figure, uniqueKey } from '@/domain/text';
 import { ChoosePlace } from '@/entities/places/ChoosePlace';
 import { ON_PAGE } from '@/storage/profile';
 import { TagSuggestions } from './TagSheet';
@@ -21,7 +21,7 @@ interface Props {
 /** Only the newest few get a chip. The rest are kept as they are. */
 function Others({ of }: { of: unknown[] }): ReactNode {
   const count = of.length - ON_PAGE;
-  return count > 0 && <Text face="caption" tone="textSoft">{`and ${count.toLocaleString('en')} more`}</Text>;
+  return count > 0 && <Text face="caption" tone="textSoft">{`and ${figure(count)} more`}</Text>;
 }
 
 export function TagFields({ control }: Props): ReactNode {

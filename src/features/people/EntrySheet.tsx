@@ -5,7 +5,7 @@ import { capitalise } from '@/domain/text';
 import { ConnectSheet } from '@/entities/people/ConnectSheet';
 import { PlacePicker } from '@/entities/places/PlacePicker';
 import { useNotebook } from '@/state/NotebookProvider';
-import { JOTTING_RULES, type JottingKind } from '@/storage/jottings';
+import { ruleFor, type JottingKind } from '@/storage/jottings';
 import { TagSheet } from './TagSheet';
 import { JOTTING_NOUNS, useRemovals } from './useRemovals';
 
@@ -52,7 +52,7 @@ export function EntrySheet({ personId, entry, onClose }: Props): ReactNode {
     <TextSheet
       title={`${edited ? 'Edit' : 'New'} ${JOTTING_NOUNS[kind]}`}
       label={capitalise(JOTTING_NOUNS[kind])}
-      rule={JOTTING_RULES[kind]}
+      rule={ruleFor(kind)}
       initial={edited?.text}
       draftKey={[kind, personId, edited?.id].join(' ').trim()}
       canDictate

@@ -12,9 +12,10 @@ import { Text } from '@/components/Text';
 import { useDeletion } from '@/components/useDeletion';
 import { useDictatedText } from '@/components/useDictatedText';
 import { showDate } from '@/domain/calendar';
-import { LIMITS } from '@/domain/limits';
+import { LIMITS } from '@/domain/lengths';
 import { fitChange } from '@/domain/pasting';
 import { locate } from '@/domain/snippet';
+import { figure } from '@/domain/text';
 import { useNotebook } from '@/state/NotebookProvider';
 import { useAutosave } from '@/state/useAutosave';
 import { useLive } from '@/state/useLive';
@@ -28,7 +29,7 @@ const stranded = new Map<string, string>();
 const MATCH_HELD_MS = 300;
 
 const tellOfCut = (count: number): string =>
-  `A note holds ${LIMITS.note.toLocaleString('en')} characters, so the last ${count.toLocaleString('en')} of those you added ${count === 1 ? 'was' : 'were'} left out.`;
+  `A note holds ${figure(LIMITS.note)} characters, so the last ${figure(count)} of those you added ${count === 1 ? 'was' : 'were'} left out.`;
 
 function NoteEditor({ note, find }: { note: OwnedNote; find: string }): ReactNode {
   const { id, personId } = note;

@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useAsk } from '@/components/Dialog';
 import { showDate } from '@/domain/calendar';
-import { countPeople } from '@/domain/text';
+import { countPeople, figure } from '@/domain/text';
 import type { Whereabouts } from '@/services/databaseFiles.types';
 import { useNotebook } from '@/state/NotebookProvider';
 import { useAttempt, useOfferUndo, useShowToast } from '@/state/toasts';
@@ -16,8 +16,7 @@ import {
 } from './transfer';
 import { useTypedConsent } from './useTypedConsent';
 
-const countPhotos = (count: number): string =>
-  `${count.toLocaleString('en')} ${count === 1 ? 'photo' : 'photos'}`;
+const countPhotos = (count: number): string => `${figure(count)} ${count === 1 ? 'photo' : 'photos'}`;
 
 const SET_ASIDE =
   'The damaged notebook and its photos are set aside on this device, until you delete all data.';

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { Dock } from '@/components/Dock';
 import { PaneContext, WHOLE_SCREEN } from '@/components/pane';
 import { readingOnlyInSight } from '@/state/onScreen';
+import { AfterCapture } from './AfterCapture';
 
 const TABS = [
   { name: 'index', label: 'People', icon: 'people-outline' },
@@ -32,23 +33,25 @@ function renderDock({ state, navigation }: BottomTabBarProps): ReactNode {
 
 export function MainTabs(): ReactNode {
   return (
-    <PaneContext value={UNDER_DOCK}>
-      <Tabs
-        tabBar={renderDock}
-        screenLayout={readingOnlyInSight}
-        screenOptions={({ navigation, route }) => {
-          const { routes, index } = navigation.getState();
-          // A browser stacks the other tabs behind this one, where they would show through.
-          return {
-            headerShown: false,
-            sceneStyle: { display: routes[index]?.key === route.key ? 'flex' : 'none' },
-          };
-        }}
-      >
-        {TABS.map(({ name }) => (
-          <Tabs.Screen key={name} name={name} />
-        ))}
-      </Tabs>
-    </PaneContext>
+    <AfterCapture>
+      <PaneContext value={UNDER_DOCK}>
+        <Tabs
+          tabBar={renderDock}
+          screenLayout={readingOnlyInSight}
+          screenOptions={({ navigation, route }) => {
+            const { routes, index } = navigation.getState();
+            // A browser stacks the other tabs behind this one, where they would show through.
+            return {
+              headerShown: false,
+              sceneStyle: { display: routes[index]?.key === route.key ? 'flex' : 'none' },
+            };
+          }}
+        >
+          {TABS.map(({ name }) => (
+            <Tabs.Screen key={name} name={name} />
+          ))}
+        </Tabs>
+      </PaneContext>
+    </AfterCapture>
   );
 }
