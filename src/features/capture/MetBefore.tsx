@@ -62,12 +62,7 @@ export function MetBefore({ session: { state, mend } }: { session: CaptureSessio
         {people.map((person) => (
           <Touchable
             key={person.id}
-            aria-label={[
-              `Met again: ${person.name}`,
-              person.isNear && 'a similar name',
-              person.detail,
-              person.metAt,
-            ]
+            aria-label={[`Met again: ${person.name}`, person.isNear && 'similar', clueOf(person)]
               .filter(Boolean)
               .join(', ')}
             isOn={chosen !== null}
