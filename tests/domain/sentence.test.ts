@@ -3,8 +3,8 @@ import * as fc from 'fast-check';
 import { splitAt, understand } from '@/domain/sentence/understand';
 
 const NOTHING_KNOWN = { today: '2027-06-10', region: 'GB', places: [], gatherings: [] };
-const CASES = readFileSync(`${__dirname}/sentence-names.txt`, 'utf8')
-  .split('\n')
+const CASES = ['names', 'unpunctuated']
+  .flatMap((file) => readFileSync(`${__dirname}/sentence-${file}.txt`, 'utf8').split('\n'))
   .filter((line) => line !== '' && !line.startsWith('#'))
   .map((line) => line.split('|').map((field) => field.trim()))
   .map(([heard, name = heard, detail = '']) => [heard, name, detail]);
@@ -78,7 +78,8 @@ describe('in any jumble of words', () => {
     wordsOf(`um uh er oh so okay yeah right hey like let me think today i we just also got was is has have had and
       met meet ran into saw spoke talking chatting introduced to with lovely nice a an the this that there here
       it he she they his her their name called named goes by who guy woman girl man lady bloke someone add
-      remember note self new friend no sorry wait mean das ist turns out can you himself as of one nice`),
+      remember note self new friend no sorry wait mean das ist turns out can you himself as of one nice
+      alrighty well hold on make adding`),
   );
 
   test('no word is lost or made up, and the detail keeps their order', () => {

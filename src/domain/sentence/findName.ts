@@ -3,9 +3,9 @@ import { findNameEnd } from './nameEnd';
 import { judgeStart } from './nameStart';
 import { weighLikelyName, weighOrdinaryWord, WEIGHT } from './nameWeight';
 import { ownsSomething } from './ownership';
-import { PAIR_WORDS, PARTICLES } from './peopleWords';
+import { PAIR_WORDS, PARTICLES, TITLES } from './peopleWords';
 import type { Reading } from './reading';
-import { covers, tokenAt, type Span, type Token } from './tokens';
+import { covers, keysOf, tokenAt, type Span, type Token } from './tokens';
 import { isPlainName } from './wordKinds';
 
 /** Nobody talks for longer than this before saying who. */
@@ -13,12 +13,20 @@ const WORDS_SEARCHED = 40;
 const LONGEST_CORRECTION = 5;
 const LONGEST_LOWER_CASE_NAME = 4;
 
+/** A doubled syllable is a name ("Mei Mei"). A longer word, or one with a filler between, was said twice. */
+function isRestart({ tokens, places }: Reading, index: number): boolean {
+  const { key } = tokenAt(tokens, index);
+  const hasFiller = places[index + 1] !== (places[index] ?? 0) + 1;
+  return key === tokenAt(tokens, index + 1).key && (hasFiller || /[aeiou][^aeiouy]+[aeiouy]/.test(key));
+}
+
 /** "Tom, sorry, Tim" and "Ravi, Ravi Patel" mean the second name. */
 function followCorrection(reading: Reading, name: Span): Span {
   const { tokens } = reading;
+  const said = keysOf(tokens, name.from, name.to);
   const isRepeated =
-    tokenAt(tokens, name.to - 1).endsPhrase &&
-    tokenAt(tokens, name.to).key === tokenAt(tokens, name.from).key;
+    tokenAt(tokens, name.to - 1).endsPhrase && keysOf(tokens, name.to, 2 * name.to - name.from) === said;
+  if (name.to > name.from + 1 && isRestart(reading, name.from)) return { from: name.from + 1, to: name.to };
   for (let gap = 0; gap <= LONGEST_CORRECTION; gap++) {
     const from = name.to + gap;
     const isRetracted = gap === 0 ? isRepeated : cueBefore(CUES.correction, tokens, from) === gap;
@@ -31,9 +39,12 @@ function followCorrection(reading: Reading, name: Span): Span {
 
 /** A long run of unknown words with no capitals shows no place to split. */
 function isTooLong(tokens: Token[], { from, to }: Span): boolean {
-  const words = tokens.slice(from, to);
-  if (words.some(({ key }) => PAIR_WORDS.has(key))) return false;
-  return words.filter(({ key, isLower }) => isLower && !PARTICLES.has(key)).length > LONGEST_LOWER_CASE_NAME;
+  const words = tokens
+    .slice(from, to)
+    .filter(({ key, isLower }) => isLower && !PARTICLES.has(key) && !TITLES.has(key));
+  const join = words.findIndex(({ key }) => PAIR_WORDS.has(key));
+  // More words before "and" than after it are a list of people with its commas missing.
+  return join < 0 ? words.length > LONGEST_LOWER_CASE_NAME : join > Math.min(2, words.length - join - 1);
 }
 
 /** The run of words that most strongly names the person, wherever it stands. */

@@ -11,7 +11,8 @@ export const DETERMINERS = setOf(`
 
 export const PREPOSITIONS = setOf(`
   from at in with on near via through of to for by about into as like over under behind beside opposite
-  after before during since until without across around outside inside between against next despite off up out`);
+  after before during since until without across around outside inside between against next despite off up out
+  above below among along toward towards upon within throughout unlike alongside beyond besides`);
 
 export const AUXILIARIES = setOf(`
   is was are were isn't wasn't aren't has had have hasn't hadn't does doesn't didn't did don't cannot can't
@@ -19,25 +20,29 @@ export const AUXILIARIES = setOf(`
 
 export const MODALS = setOf('will may can');
 
+/** These take a past form after them: "gets paid", "seems tired". */
+export const LINKING_VERB = /^(?:gets|seems|looks|feels|sounds|stays|remains|appears|becomes)$/;
+
 export const IRREGULAR_PASTS = setOf(`
   said went ran rode made built wrote sang swam taught brought bought sold met knew sat spoke told gave took
   came got left lost won flew drove wore spent found kept grew became began broke chose drew fell felt fought
   forgot held heard led paid put read rose saw sent set shot stood thought threw understood ate drank quit
-  lent meant slept woke caught hit let born`);
+  lent meant slept woke caught hit let born shook laid stuck struck threw hid blew tore swore fled sought
+  dealt fed dug froze stole sank rang withdrew overcame undertook oversaw awoke arose`);
 
 export const ADVERBS = setOf(`
   just also always never still once now very only often sometimes soon then again already later too not
-  almost even ever quite rather maybe perhaps however first last super so well kind sort yet instead alone`);
+  almost even ever quite rather maybe perhaps however first last super so well kind sort yet instead alone newly`);
 
 export const CONNECTIVES = setOf(`
   and but or because if when while where what how why though although than me him them us someone somebody
-  something everyone nobody aka ex`);
+  something everyone nobody aka ex myself himself herself themselves whereas unless whether nor`);
 
 export const WEEKDAYS = setOf('monday tuesday wednesday thursday friday saturday sunday');
 
 export const TIME_WORDS = setOf(`
   today yesterday tonight tomorrow earlier morning afternoon evening night week weekend month year ago days
-  weeks ${[...WEEKDAYS].join(' ')} january february september october november december`);
+  weeks ${[...WEEKDAYS].join(' ')} january february july september october november december`);
 
 // prettier-ignore
 export const NUMBERS: ReadonlyMap<string, number> = new Map(Object.entries({

@@ -1,10 +1,19 @@
-import { CUES } from './cues';
+import { cueBefore, CUES } from './cues';
 import { DETERMINERS, FOREIGN, MODALS, PREPOSITIONS, TIME_WORDS } from './grammarWords';
 import { isAdjective, isEverydayWord, isVerbStem } from './lexicon';
+import { WELL_KNOWN } from './modernWords';
 import { ANYONE, NAME_WORDS, PARTICLES, TITLES, TRAITS } from './peopleWords';
 import type { Reading } from './reading';
 import { isInitials, tokenAt, withoutClitic, type Token } from './tokens';
-import { isGrammar, isRole, isVerb, looksLikeName, startsPredicate } from './wordKinds';
+import {
+  isGrammar,
+  isMainVerb,
+  isRole,
+  isSurelyVerb,
+  isVerb,
+  looksLikeName,
+  startsPredicate,
+} from './wordKinds';
 
 /** Whether a word opens a name on its own showing, only in the right context, or never. */
 export type Start = 'likely' | 'possible' | 'no';
@@ -38,6 +47,8 @@ function judgeNameWord(reading: Reading, from: number): Start {
   if (isVerb(key) && PREPOSITIONS.has(next) && next !== 'from') return 'no';
   if (MODALS.has(key) && (isVerbStem(next) || /^(?:you|i|we)$/.test(next))) return 'no';
   if (startsPredicate(tokens, from + 1) || isGrammar(next) || NAME_WORDS.has(next)) return 'likely';
+  // "Frank rack got in touch" has room for a surname before its verb.
+  if (from === 0 && !isRole(next) && isMainVerb(tokens, 2)) return 'likely';
   return (isAdjective(key) && isEverydayWord(key)) || ANYONE.has(next) ? 'no' : 'likely';
 }
 
@@ -59,11 +70,18 @@ export function judgeStart(reading: Reading, from: number): Start {
   if (token.isLower && reading.isCased && !(PARTICLES.has(key) && beforeName)) {
     return from === 0 && looksLikeName(key) ? 'possible' : 'no';
   }
-  const isArticle = PARTICLES.has(key) && FOREIGN.has(tokenAt(tokens, from + 1).key);
+  if (WELL_KNOWN.has(key)) return token.isCapital && beforeName ? 'likely' : 'possible';
+  const next = tokenAt(tokens, from + 1).key;
+  const isArticle = PARTICLES.has(key) && FOREIGN.has(next);
   if (reading.isForeign && (FOREIGN.has(key) || isArticle) && !beforeName) return 'no';
-  if (TITLES.has(key) && !token.endsPhrase && (beforeName || looksLikeName(key))) {
+  const isBeforeInitial = isInitials(next) && !isGrammar(next);
+  if (from === 0 && isInitials(key) && !token.endsPhrase && (beforeName || isBeforeInitial)) return 'likely';
+  // "Professor burrows is", whatever the word.
+  const beforeSubject = !isGrammar(next) && !isRole(next) && isSurelyVerb(tokenAt(tokens, from + 2).key);
+  if (TITLES.has(key) && !token.endsPhrase && (beforeName || beforeSubject || looksLikeName(key))) {
     // "Sister Mary" is her name, but not in "Tom's sister Mary".
-    return token.isCapital || !isRole(key) || from === 0 ? 'likely' : 'no';
+    const isAnnounced = [CUES.met, CUES.named, CUES.nameIs].some((cue) => cueBefore(cue, tokens, from) > 0);
+    return token.isCapital || !isRole(key) || from === 0 || isAnnounced ? 'likely' : 'no';
   }
   if (TRAITS.has(key) || CUES.command.test(key)) return 'no';
 

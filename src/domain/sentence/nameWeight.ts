@@ -1,11 +1,22 @@
 /** Weighs a run of words that could be a name by what stands before and after it. */
 import { cueBefore, CUES } from './cues';
 import { DETERMINERS, PREPOSITIONS, SUBJECTS } from './grammarWords';
-import { isEverydayWord } from './lexicon';
+import { isAdjective, isEverydayWord } from './lexicon';
 import { ANYONE, NAME_WORDS, NAMED_THINGS, TOPICS, TRAITS } from './peopleWords';
 import type { Reading } from './reading';
 import { isPossessive, tokenAt, withoutClitic, type Span, type Token } from './tokens';
-import { isGrammar, isModifier, isRole, isVerb, looksLikeName, startsPredicate } from './wordKinds';
+import {
+  isGrammar,
+  isModifier,
+  isNounBeforeVerb,
+  isOrdinary,
+  isPast,
+  isRole,
+  isSurelyVerb,
+  isVerb,
+  looksLikeName,
+  startsPredicate,
+} from './wordKinds';
 
 /** How strongly each position says "this is the person". The first of the strongest wins. */
 export const WEIGHT = {
@@ -22,13 +33,20 @@ export const WEIGHT = {
 
 const SOUNDS_LIKE_A_JOB = /^.{4,}(?:er|or|man|ant|ian)$/;
 const OPENS_PLACE_NAME = /^(?:new|north|south|east|west)$/;
+const DEGREE = /^(?:very|quite|super|pretty)$/;
+const COLOUR = /^(?:red|blue|green|yellow|black|white|grey|gray|silver|pink)$/;
+const FAMILY = /^(?:son|daughter|kid|child|toddler|wife|husband|brother|sister)$/;
 const PLACING = /^(?:at|in|from|of|on|near|the|new|north|south|east|west)$/;
 const HE_OR_SHE = /^(?:s?he(?:'s)?|they(?:'re)?)$/;
 
 /** "Shared a cab" and "I really liked" tell of the user's own day. */
 function isToldByUser(tokens: Token[]): boolean {
   const { key } = tokenAt(tokens, 0);
-  return key === 'i' || key === 'we' || (isVerb(key) && !key.endsWith('s'));
+  return key === 'i' || key === 'we' || isPast(key);
+}
+
+function hasRole(tokens: Token[], from: number, to: number): boolean {
+  return tokens.slice(from, to).some(({ key }) => isRole(key));
 }
 
 function isClosed(tokens: Token[], { to }: Span): boolean {
@@ -40,8 +58,9 @@ function isObject(tokens: Token[], { from }: Span): boolean {
   const { key } = tokenAt(tokens, from - 1);
   const earlier = tokenAt(tokens, from - 2).key;
   const governs = [PREPOSITIONS, DETERMINERS, NAMED_THINGS].some((words) => words.has(key));
-  if (governs || isPossessive(key) || OPENS_PLACE_NAME.test(key) || key === 'and' || key === 'or')
-    return true;
+  if (governs || isPossessive(key) || OPENS_PLACE_NAME.test(key) || /^(?:and|or|own)$/.test(key)) return true;
+  // "Very bendy" and "a blue Subaru".
+  if (DEGREE.test(key) || (/^an?$/.test(earlier) && (isAdjective(key) || COLOUR.test(key)))) return true;
   // In "from accounts Steve" and "plays drums Steve", what looks like a verb is a noun.
   const isNoun =
     PREPOSITIONS.has(earlier) || DETERMINERS.has(earlier) || (isVerb(earlier) && key.endsWith('s'));
@@ -60,13 +79,25 @@ function describesLaterName({ tokens, isCased }: Reading, name: Span): boolean {
   return [1, 2, 3].some(isCued) || (isName && ANYONE.has(tokenAt(tokens, name.to).key));
 }
 
-/** "A woman called Sue" is the person. "A dog called Max" is not, and "has a son called Max" hardly. */
+/** "A woman called Sue" is the person. "A dog called Max" and "has a son called Max" are not. */
 function weighCalled(tokens: Token[], cue: Span): number {
   const bearer = tokenAt(tokens, cue.from - 1);
   if (bearer.endsPhrase || ANYONE.has(bearer.key)) return WEIGHT.called;
   if (NAMED_THINGS.has(withoutClitic(bearer.key))) return WEIGHT.none;
   const isOwned = cue.to - cue.from === 1 && cueBefore(CUES.ownership, tokens, cue.from) > 0;
-  return isOwned ? WEIGHT.guess : WEIGHT.called;
+  if (!isOwned) return WEIGHT.called;
+  return FAMILY.test(bearer.key) ? WEIGHT.none : WEIGHT.guess;
+}
+
+/** "Fry moved to east London" has its subject, so a later name must be one too, or follow a pause. */
+function isPartOfRemark(tokens: Token[], { from, to }: Span): boolean {
+  const { key, endsPhrase } = tokenAt(tokens, 0);
+  const verb = tokenAt(tokens, 1).key;
+  const hasSubject =
+    !endsPhrase && !isGrammar(key) && !isRole(key) && (isSurelyVerb(verb) || (isPast(verb) && !isVerb(key)));
+  const previous = tokenAt(tokens, from - 1);
+  const isSubject = startsPredicate(tokens, to) || HE_OR_SHE.test(tokenAt(tokens, to).key);
+  return hasSubject && !isSubject && !(previous.endsPhrase && !previous.isCapital);
 }
 
 /** With no phrase to announce it, a name must stand apart from the words around it. */
@@ -79,14 +110,19 @@ function weighUnannounced({ tokens, mentions }: Reading, name: Span): number {
     const isIntroduced = [2, 3].some((back) => cueBefore(CUES.introduced, tokens, from - back) > 0);
     return isIntroduced ? WEIGHT.introduced : WEIGHT.afterRole;
   }
+  const isUnknown = !isOrdinary(first.key);
   const standsApart =
     isClosed(tokens, name) || isGrammar(next) || isPossessive(next) || startsPredicate(tokens, to);
   if (
     previous.key === "one's" ||
     [CUES.thisIs, CUES.copula].some((cue) => cueBefore(cue, tokens, from) > 0)
   ) {
-    return standsApart ? WEIGHT.equated : WEIGHT.none;
+    if (standsApart) return WEIGHT.equated;
+    // "The new guy is prakash big cricket fan".
+    return isUnknown && !isRole(next) && hasRole(tokens, 0, from) ? WEIGHT.guess : WEIGHT.none;
   }
+  if (cueBefore(CUES.reported, tokens, from) > 0 && startsPredicate(tokens, to)) return WEIGHT.loose;
+  if (isPartOfRemark(tokens, name)) return WEIGHT.none;
   if (previous.endsPhrase || mentions.some((mention) => mention.to === from)) {
     return standsApart || isRole(next) ? WEIGHT.loose : WEIGHT.none;
   }
@@ -103,7 +139,9 @@ function weighUnannounced({ tokens, mentions }: Reading, name: Span): number {
   const isSure =
     HE_OR_SHE.test(next) ||
     ((standsApart || to > from + 1 || next.endsWith('ing') || TRAITS.has(next)) && !isVague && !isSurname);
-  return isSure ? WEIGHT.loose : WEIGHT.none;
+  if (isSure) return WEIGHT.loose;
+  // With no commas, a description follows straight on: "school run bilal dad of zara".
+  return isUnknown && !isSurname && hasRole(tokens, to, to + 3) ? WEIGHT.guess : WEIGHT.none;
 }
 
 export function weighLikelyName(reading: Reading, name: Span): number {
@@ -130,7 +168,9 @@ export function weighOrdinaryWord(reading: Reading, name: Span): number {
   const next = tokenAt(tokens, to).key;
   const isSubject = startsPredicate(tokens, to);
   const standsApart = isClosed(tokens, name) || isSubject || SUBJECTS.has(next);
-  if (isRole(key) || isVerb(key) || isModifier(key)) return WEIGHT.none;
+  // "Stokes is a vet" does not open with a verb.
+  const isNoun = !isVerb(key) || (to === 1 && isNounBeforeVerb(tokens, from));
+  if (isRole(key) || isModifier(key) || !isNoun) return WEIGHT.none;
   if (cueBefore(CUES.nameIs, tokens, from) > 0) return WEIGHT.announced;
   if (from > 0) {
     const isCued = [CUES.named, CUES.met].some((cue) => cueBefore(cue, tokens, from) > 0);
@@ -141,6 +181,8 @@ export function weighOrdinaryWord(reading: Reading, name: Span): number {
   if (looksLikeName(key)) return WEIGHT.guess;
   const isDescription = to > 1 ? !looksLikeName(tokenAt(tokens, to - 1).key) : SOUNDS_LIKE_A_JOB.test(key);
   if (isDescription || !(standsApart || reading.isForeign)) return WEIGHT.none;
+  // "Sparrow jones moved here" has a surname and a verb, so its first word is a forename.
+  if (to > 1 && isPast(next) && !isAdjective(key)) return WEIGHT.called;
   const isLabel = /^(?:is|was|called|named)$/.test(next) || isEverydayWord(key);
   return isSubject && !isLabel ? WEIGHT.called : WEIGHT.guess;
 }

@@ -8,7 +8,8 @@ export const ABBREVIATED_TITLES = setOf(`
 export const TITLES = setOf(`
   ${[...ABBREVIATED_TITLES].join(' ')} doctor professor mister miss sir dame lady lord father sister brother
   pastor reverend rabbi imam captain coach aunt auntie aunty uncle grandma grandpa granny president senator
-  judge general sheikh madam`);
+  judge general sheikh madam madame monsieur mademoiselle colonel major sergeant lieutenant admiral commander
+  inspector detective governor mayor councillor count countess baron baroness queen emperor deacon elder`);
 
 export const SUFFIXES = setOf('jr sr jnr snr ii iii iv phd md esq');
 
@@ -40,7 +41,11 @@ export const ROLES = setOf(`
   caretaker janitor roofer plasterer joiner decorator lifeguard treasurer cashier paralegal surveyor optician
   marketer copywriter freelancer salesman saleswoman policeman policewoman fireman spokesman spokeswoman
   comedian historian sculptor illustrator animator conductor composer chiropractor osteopath dietitian
-  headteacher principal supervisor mentor apprentice hubby missus bestie regular`);
+  headteacher principal supervisor mentor apprentice hubby missus bestie regular widow widower
+  godfather godmother stepson stepdaughter stepbrother stepsister roomie goalkeeper goalie referee umpire
+  veteran retiree graduate trainee coder blogger vlogger youtuber influencer busker roaster welder
+  tiler glazier locksmith courier trucker cabbie concierge doula masseuse sailor surfer skier hiker
+  golfer knitter rapper chairman chairwoman coordinator executive advisor adviser broker trader`);
 
 /** Said alone after a name, these describe the person. */
 export const TRAITS = setOf(`
@@ -77,6 +82,8 @@ export const NAME_WORDS = setOf(`
   willow wren
   abbey blessing brandy bunny candy charity constance derrick destiny dolly felicity jasmine jean kitty paddy
   patience precious prudence raven serenity spike trinity valentine woody
+  dick christian cam chad dale hank jenny josh jimmy johnny kirk lacy randy reg rex sonny teddy temperance
+  tommy tony troy verity
   archer arias baker ball banks barber bell berry best binder bird bishop black bond bonnet booth bravo brewer
   bridges brooks brown burns bush butler carpenter cook cooper cox crane cross day drake evens fields finch fisher
   ford foster fowler fox frost fuller gates gentile gold gray green grey grove hale hall hardy hart hill hood

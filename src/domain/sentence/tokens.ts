@@ -26,7 +26,11 @@ const PHRASE_END = /[,;:.!?…—，、。；：،؛।)]| [-–]/;
 const NO_TOKEN: Token = { text: '', key: '', isCapital: false, isLower: false, endsPhrase: true };
 
 export function splitWords(sentence: string): string[] {
-  return tidyLine(sentence).match(WORD) ?? [];
+  return (
+    tidyLine(sentence)
+      .replace(/,(?=\p{L})/gu, ', ')
+      .match(WORD) ?? []
+  );
 }
 
 export function trimEnd(text: string, marks: string = PUNCTUATION): string {
