@@ -36,6 +36,8 @@ export interface CaptureState {
 
 export type CaptureEvent =
   | { type: 'typed'; field: Field; text: string }
+  /** Keys in Name that came too soon for anyone to have read the sheet. */
+  | { type: 'typedUnread'; text: string }
   | { type: 'micOn'; target: Target }
   | { type: 'heard'; readings: string[] }
   | { type: 'spelled'; name: string }
@@ -120,6 +122,20 @@ function type(state: CaptureState, field: Field, text: string, context: CaptureC
   return change({ ...state, take: null, spellings: field === 'name' ? [] : state.spellings }, next, context);
 }
 
+/** Such keys are for someone new, so a draft that opened under them steps aside. */
+function typeUnread(state: CaptureState, text: string, context: CaptureContext): CaptureState {
+  const { arrival, draft, waiting } = state;
+  const added = text.startsWith(draft.name) ? text.slice(draft.name.length) : '';
+  if (arrival === 'resumed' && added.trim() !== '') {
+    return type(switchTo(state, fresh(state.preset, context), 'typed'), 'name', added, context);
+  }
+  // A phone's field can report the next key before it has dropped the old name.
+  const old = waiting[0]?.name ?? '';
+  const stillHoldsOld =
+    draft.name !== '' && text.startsWith(old + draft.name) && !text.startsWith(draft.name);
+  return type(state, 'name', stillHoldsOld ? text.slice(old.length) : text, context);
+}
+
 function hear(state: CaptureState, readings: string[], context: CaptureContext): CaptureState {
   const { take } = state;
   if (!take) return state;
@@ -190,6 +206,8 @@ export function stepCapture(state: CaptureState, event: CaptureEvent, context: C
   switch (event.type) {
     case 'typed':
       return type(state, event.field, event.text, context);
+    case 'typedUnread':
+      return typeUnread(state, event.text, context);
     case 'micOn': {
       const { field, selection } = event.target;
       const isNewPerson =
@@ -242,21 +260,4 @@ export function stepCapture(state: CaptureState, event: CaptureEvent, context: C
     case 'failed':
       return { ...state, problem: event.problem };
   }
-}
-
-const storedDrafts = ({ draft, waiting, saving }: CaptureState): Draft[] =>
-  [...saving, ...waiting, draft].filter((each) => hasWords(each) && !each.isUndone);
-
-/** What storage must do to hold the drafts of `after`. Saving drops its own draft. */
-export function draftChanges(before: CaptureState, after: CaptureState): [id: string, draft: Draft | null][] {
-  const [was, now] = [storedDrafts(before), storedDrafts(after)];
-  const gone = was.filter(({ id }) => ![...now, ...before.saving].some((other) => other.id === id));
-  // The draft that is taken up is written again, so that it is the one to open next time.
-  const kept = now.filter(
-    (draft) => !was.includes(draft) || (draft === after.draft && draft !== before.draft),
-  );
-  return [
-    ...gone.map(({ id }): [string, null] => [id, null]),
-    ...kept.map((draft): [string, Draft] => [draft.id, draft]),
-  ];
 }

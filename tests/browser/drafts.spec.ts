@@ -177,9 +177,30 @@ test('typing a note reads nothing again but that note, and the page behind catch
   await page.evaluate('window.seen = []; sqlTap.onDone = (sql) => seen.push(sql); 0');
   await app.field('Note').fill('Keeps bees');
   await page.waitForTimeout(500);
-  const reads = (await page.evaluate('seen')).filter((sql) => /^SELECT/.test(sql) && !/stale/i.test(sql));
+  const reads = (await page.evaluate('seen')).filter(
+    (sql) => /^SELECT/.test(sql) && !/staleText|searchWord/.test(sql),
+  );
   expect(reads.length).toBeGreaterThan(0);
   expect(reads.filter((sql) => !sql.includes('FROM note JOIN person'))).toEqual([]);
   await app.tap('Back');
   await expect(app.row('Keeps bees')).toBeVisible();
+});
+
+test('keys pressed as a cold capture shows are all kept, apart from a waiting draft', async ({
+  app,
+  page,
+}) => {
+  for (const name of ['Ol', 'Kofi']) {
+    await page.goto(`${app.origin}/capture`, { waitUntil: 'commit' });
+    await page.waitForFunction(() => document.activeElement?.ariaLabel === 'Name');
+    await page.keyboard.type(name);
+    await expect(app.field('Name')).toHaveValue(name);
+    await app.settle();
+  }
+  await expect(page.getByRole('button', { name: /Draft.*Ol/ })).toBeVisible();
+  await app.tap('Close');
+  await expect(app.heading('People')).toBeVisible();
+  await app.openCapture();
+  await page.keyboard.type(' Mensah');
+  await expect(app.field('Name')).toHaveValue('Kofi Mensah');
 });

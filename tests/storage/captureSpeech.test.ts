@@ -151,3 +151,22 @@ test('a link may have 10,000 characters and no more', () => {
   expect(readCaptureLink({ text: '🐝'.repeat(10_000) }).text).toHaveLength(20_000);
   expect(readCaptureLink({ name: 'a', detail: 'a'.repeat(10_000) })).toBe('tooLong');
 });
+
+test.each([
+  ['the field keeps up', ['OlK', 'Ko', 'Kof'], 'Kof'],
+  ['the field still holds the old name', ['OlK', 'OlKo', 'Kof'], 'Kof'],
+  ['the new name starts like the old', ['OlO', 'Ol', 'Oli'], 'Oli'],
+])('keys typed before a draft can be read start a new person when %s', async (_, texts, name) => {
+  const { kit, sheet: first } = await open();
+  await first.type('name', 'Ol');
+  await first.type('detail', 'Sails');
+  const sheet = await openSheet(kit);
+  for (const text of texts) {
+    await sheet.send({ type: 'typedUnread', text });
+    expect(name.startsWith(sheet.draft.name)).toBe(true);
+  }
+  expect(await kit.notebook.listDrafts()).toMatchObject([
+    { name, detail: '' },
+    { name: 'Ol', detail: 'Sails' },
+  ]);
+});

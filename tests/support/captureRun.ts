@@ -1,5 +1,6 @@
-import { draftChanges, openCapture, stepCapture } from '../../src/domain/capture';
+import { openCapture, stepCapture } from '../../src/domain/capture';
 import { readCaptureLink } from '../../src/domain/captureLink';
+import { draftChanges } from '../../src/domain/draftChanges';
 import { createReader } from '../../src/domain/reader';
 
 /** Opens the capture reducer on a real notebook, as the sheet does. */

@@ -12,6 +12,7 @@ import { selectedIn } from '@/domain/spokenText';
 import { figure, tidyLine } from '@/domain/text';
 import { useDictation, type Dictation } from '@/state/useDictation';
 import { useCaptureState, type CaptureStart } from './useCaptureState';
+import { useIsUnread } from './useIsUnread';
 import { useReader } from './useReader';
 import { useSaving, type Saving } from './useSaving';
 
@@ -53,6 +54,7 @@ export function useCapture(
   const { reader, current: getReader, load } = useReader();
   const store = useCaptureState(start, getReader);
   const { state, send } = store;
+  const isUnread = useIsUnread();
   const target = useRef<Target>({ field: 'name', selection: null });
   const focus = (field: Field = target.current.field): void => inputs[field].current?.focus();
   const forgetSelection = (): void => void (target.current = { ...target.current, selection: null });
@@ -91,7 +93,10 @@ export function useCapture(
       ref: inputs[field],
       value,
       error: isChecked ? problemWith(captureForm.shape[field], value) : undefined,
-      onChangeText: (text) => changeWords({ type: 'typed', field, text }),
+      onChangeText: (text) =>
+        changeWords(
+          field === 'name' && isUnread() ? { type: 'typedUnread', text } : { type: 'typed', field, text },
+        ),
       onFocus() {
         if (target.current.field === field) return;
         target.current = { field, selection: null };

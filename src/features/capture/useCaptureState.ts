@@ -1,13 +1,13 @@
 import { useRef, useState } from 'react';
 import { dayOf } from '@/domain/calendar';
 import {
-  draftChanges,
   openCapture,
   stepCapture,
   type CaptureContext,
   type CaptureEvent,
   type CaptureState,
 } from '@/domain/capture';
+import { draftChanges } from '@/domain/draftChanges';
 import { UNREAD, type Reader } from '@/domain/draftSpeech';
 import { explain } from '@/domain/refusal';
 import { newId } from '@/services/ids';
