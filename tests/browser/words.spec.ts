@@ -132,12 +132,13 @@ test('a long note opens at what was searched for', async ({ app }) => {
   await expect.poll(() => notes(app)).toHaveLength(1);
   const [[id]] = await app.sql('SELECT id FROM note');
   await app.open(`/note?id=${id}&find=sourdough`);
-  const place = await app.field('Note').evaluate((note) => ({
-    selected: note.value.slice(note.selectionStart, note.selectionEnd),
-    isMidway:
-      note.scrollTop < note.scrollHeight / 2 && note.scrollTop + note.clientHeight >= note.scrollHeight / 2,
-  }));
-  expect(place).toEqual({ selected: 'Sourdough', isMidway: true });
+  const place = () =>
+    app.field('Note').evaluate((note) => ({
+      selected: note.value.slice(note.selectionStart, note.selectionEnd),
+      isMidway:
+        note.scrollTop < note.scrollHeight / 2 && note.scrollTop + note.clientHeight >= note.scrollHeight / 2,
+    }));
+  await expect.poll(place).toEqual({ selected: 'Sourdough', isMidway: true });
 });
 
 test.describe('the mic', () => {

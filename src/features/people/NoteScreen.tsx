@@ -26,7 +26,7 @@ import { colour, typeface } from '@/theme/tokens';
 const stranded = new Map<string, string>();
 
 /** Long enough for the field to take the focus and scroll there. */
-const MATCH_HELD_MS = 300;
+const STEP_MS = 150;
 
 const tellOfCut = (count: number): string =>
   `A note holds ${figure(LIMITS.note)} characters, so the last ${figure(count)} of those you added ${count === 1 ? 'was' : 'were'} left out.`;
@@ -61,17 +61,19 @@ function NoteEditor({ note, find }: { note: OwnedNote; find: string }): ReactNod
   useEffect(() => void follow(note.body), [note.body]);
 
   // A note that search found opens at the match. From then on the cursor is the user's.
-  const [match, setMatch] = useState(() => locate(body, find) ?? undefined);
+  const [match] = useState(() => locate(body, find));
+  // A cursor comes first, since Chromium scrolls to that and not to a selection.
+  const [selection, select] = useState(match ? { start: match.start, end: match.start } : undefined);
   useEffect(() => {
-    if (!match) return;
+    if (!match || !selection) return;
     input.current?.focus();
-    const timer = setTimeout(() => setMatch(undefined), MATCH_HELD_MS);
+    const timer = setTimeout(() => select(selection === match ? undefined : match), STEP_MS);
     return () => clearTimeout(timer);
-  }, [match]);
+  }, [match, selection]);
 
   const [cut, setCut] = useState<string | null>(null);
   const dictated = useDictatedText(body, (changed) => {
-    setMatch(undefined);
+    select(undefined);
     const { text, leftOut } = fitChange(body, changed, LIMITS.note);
     setCut(leftOut > 0 ? tellOfCut(leftOut) : null);
     setBody(text);
@@ -112,7 +114,7 @@ function NoteEditor({ note, find }: { note: OwnedNote; find: string }): ReactNod
           placeholder="It saves as you write."
           placeholderTextColor={colour.textQuiet}
           {...dictated.inputProps}
-          selection={match}
+          selection={selection}
           style={styles.input}
         />
       </Card>
