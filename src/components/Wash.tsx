@@ -56,7 +56,10 @@ const FADE_HEIGHT = 36;
 export const WashFoot = memo(function WashFoot({ solidHeight }: { solidHeight: number }): ReactNode {
   const id = useId().replace(/\W/g, '');
   const height = solidHeight + FADE_HEIGHT;
-  const share = (100 * height) / useSafeAreaFrame().height;
+  const screenHeight = useSafeAreaFrame().height;
+  // Zero until it has been measured.
+  if (screenHeight === 0) return null;
+  const share = (100 * height) / screenHeight;
   const strip = { x: 0, y: 100 - share, width: 100, height: share };
   return (
     <View aria-hidden style={[styles.foot, { height }]}>
