@@ -89,11 +89,15 @@ for (const button of ['Save', 'Save and add another']) {
     for (; ; failures++) {
       await page.evaluate((statement) => {
         let seen = -1;
-        window.sqlTap.fail = (sql) =>
-          (seen >= 0 || sql.startsWith('BEGIN')) && ++seen === statement && 'I/O error';
-        window.sqlTap.onDone = (sql) => sql === 'COMMIT' && (window.sqlTap.fail = null);
+        window.sqlTap.fail = (sql) => {
+          const isChosen = (seen >= 0 || sql.startsWith('BEGIN')) && ++seen === statement;
+          if (sql === 'COMMIT') window.sqlTap.fail = null;
+          return isChosen && 'I/O error';
+        };
       }, failures);
       await app.tap(button);
+      // The last failure's message stays until this try has its own outcome.
+      await app.settle();
       await expect(app.text(/Couldn’t save|Saved Ravi/)).toBeVisible();
       if (await app.text('Saved Ravi').isVisible()) break;
       await expect(app.field('Name')).toHaveValue('Ravi');

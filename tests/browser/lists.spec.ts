@@ -106,10 +106,14 @@ test('at the end of a long list no one is missing, and a save reads little and s
   await restoreZip(app, zipOf(filesOf(notebook)));
   await app.open();
   const seen = new Set();
-  await page.mouse.move(200, 400);
   const countUnseen = async () => {
-    for (const text of await page.locator('[role=button]').allInnerTexts()) seen.add(text.split('\n')[1]);
-    await page.mouse.wheel(0, 700);
+    // Never past the last row that is drawn, so that a slow machine skips none.
+    const drawn = await page.locator('[role=button]').evaluateAll((buttons) => {
+      const rows = buttons.filter(({ innerText }) => innerText.split('\n').length > 2);
+      rows.at(-1)?.scrollIntoView({ block: 'center' });
+      return rows.map(({ innerText }) => innerText.split('\n')[1]);
+    });
+    for (const name of drawn) seen.add(name);
     return notebook.persons.filter(({ name }) => !seen.has(name)).length;
   };
   await expect.poll(countUnseen, { intervals: [60], timeout: 60_000 }).toBe(0);
