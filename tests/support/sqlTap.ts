@@ -21,14 +21,17 @@ export const SQL_TAP = `(() => {
     /** Given each statement's SQL and when it was sent and answered. */
     onDone: null,
     exec: (source) => ask('exec', { source }),
-    async query(source, params = [], wantsRows = true) {
+    async prepare(source) {
       const nativeStatementId = nextId--;
       await ask('prepare', { nativeStatementId, source });
-      const bindings = { bindParams: { ...params }, bindBlobParams: {}, shouldPassAsArray: true };
-      const { firstRowValues } = await ask('run', { nativeStatementId, ...bindings });
-      const hasRows = wantsRows && firstRowValues.length > 0;
-      const rows = hasRows ? [firstRowValues, ...(await ask('getAll', { nativeStatementId }))] : [];
-      await ask('finalize', { nativeStatementId });
+      return (type, params = []) =>
+        ask(type, { nativeStatementId, bindParams: { ...params }, bindBlobParams: {}, shouldPassAsArray: true });
+    },
+    async query(source, params) {
+      const send = await tap.prepare(source);
+      const { firstRowValues } = await send('run', params);
+      const rows = firstRowValues.length > 0 ? [firstRowValues, ...(await send('getAll'))] : [];
+      await send('finalize');
       return rows;
     },
   });
