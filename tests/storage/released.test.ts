@@ -30,7 +30,7 @@ async function expectWhole(notebook, { files, content }) {
   expect(files).toHaveProperty([`photos/${(await notebook.listPhotoNames())[0]}`]);
 }
 
-describe.each([1])('version %i', (version) => {
+describe.each([1, 2])('version %i', (version) => {
   test('of the database opens whole, with its draft, and takes new writes', async () => {
     const released = fixtures(version);
     const { notebook, rows } = await memoryNotebook(undefined, released.database);
@@ -48,4 +48,10 @@ describe.each([1])('version %i', (version) => {
     await notebook.restoreAll(readExport(released.files['notebook.json']));
     await expectWhole(notebook, released);
   });
+});
+
+test('a form’s draft in a version 2 database comes back', async () => {
+  const { database, content } = fixtures(2);
+  const { notebook } = await memoryNotebook(undefined, database);
+  expect(await notebook.getDraft(`detail ${content.persons[0].id}`)).toEqual({ text: 'Half a tho' });
 });
