@@ -129,3 +129,9 @@ test('at the end of a long list no one is missing, and a save reads little and s
   await app.settle();
   expect([1, 2, 3]).toContain(await page.evaluate('reads'));
 });
+
+test('Log from the circle says whose connect it is', async ({ app }) => {
+  await openLivedIn(app, '/circle');
+  await app.row('Log').first().click();
+  await expect(app.dialog('Log connect')).toContainText('With Tom Lindqvist');
+});

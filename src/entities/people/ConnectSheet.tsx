@@ -16,6 +16,7 @@ import { feel } from '@/services/haptics';
 import { useNotebook } from '@/state/NotebookProvider';
 import { useToday } from '@/state/useClock';
 import { useKeptForm } from '@/state/useKeptForm';
+import { useLive } from '@/state/useLive';
 import { useSubmit } from '@/state/useSubmit';
 
 const TYPES = CONNECT_TYPES.map((value) => ({ value, label: capitalise(value) }));
@@ -38,6 +39,7 @@ export function ConnectSheet({
 }: Props): ReactNode {
   const notebook = useNotebook();
   const today = useToday();
+  const person = useLive('getPerson', personId).data;
   const form = useForm<ConnectEntry>({
     defaultValues: {
       type: connect?.type ?? initialType,
@@ -74,7 +76,7 @@ export function ConnectSheet({
       onClose={close}
       isDirty={form.formState.isDirty}
       problem={problem}
-      news={dictated.news ?? news}
+      news={dictated.news ?? news ?? (person ? `With ${person.name}` : null)}
       mic={dictated.mic}
       extraButton={
         onDelete && (
