@@ -14,7 +14,7 @@ import { ToastProvider } from '@/state/toasts';
 import { Background } from './Background';
 import { begin, canDrawText } from './begin';
 import { Screens } from './Screens';
-import { CannotOpen, OpenElsewhere } from './Trouble';
+import { CannotOpen, OpenElsewhere, StillOpening } from './Trouble';
 
 export function AppRoot(): ReactNode {
   useEffect(begin, []);
@@ -25,6 +25,7 @@ export function AppRoot(): ReactNode {
       <KeyboardProvider>
         <StatusBar style="dark" />
         <Wash />
+        {canDraw && opening.status === 'opening' && <StillOpening />}
         {canDraw && opening.status === 'waiting' && <OpenElsewhere />}
         {canDraw && opening.status === 'failed' && (
           <CannotOpen error={opening.error} onRetry={opening.retry} />

@@ -1,10 +1,35 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { InnerHeader } from '@/components/Header';
 import { Notice } from '@/components/Notice';
 import { Page } from '@/components/Page';
 import { explain, isOutOfSpace, Refusal } from '@/domain/refusal';
+
+const LONG_WAIT_MS = 1_000;
+
+/** Only the first launch after an update, with a large notebook, takes this long. */
+export function StillOpening(): ReactNode {
+  const [isLong, setIsLong] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsLong(true), LONG_WAIT_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    isLong && (
+      <View style={StyleSheet.absoluteFill}>
+        <Page>
+          <Notice
+            icon="book-outline"
+            title="Opening your notebook…"
+            body="After an update this can take a moment."
+          />
+        </Page>
+      </View>
+    )
+  );
+}
 
 export function OpenElsewhere(): ReactNode {
   return (
