@@ -42,15 +42,34 @@ export async function recordMeeting(sql: Sql, personId: string, occasion: Occasi
 export type Venue = ({ kind: 'gathering' } | { kind: 'place' }) & Named;
 type Destination = { kind: 'gathering'; id: string } | ({ kind: 'place' } & PlaceChoice);
 
-async function occasionAt(sql: Sql, venue: Destination): Promise<Occasion> {
+type VenueOccasion = Occasion & { firstDay: CalendarDate };
+
+async function occasionAt(sql: Sql, venue: Destination): Promise<VenueOccasion> {
   if (venue.kind === 'place') {
     const { id } = await settlePlace(sql, venue);
-    return { day: sql.today, gathering: null, placeIds: [id], isNow: false };
+    return { day: sql.today, firstDay: sql.today, gathering: null, placeIds: [id], isNow: false };
   }
-  const query = 'SELECT id, placeId, endedAt FROM gathering WHERE id = ?';
+  const query = 'SELECT id, placeId, startedAt, endedAt FROM gathering WHERE id = ?';
   const gathering = await mustFind<Gathering>(sql, 'gathering', query, venue.id);
   const placeIds = gathering.placeId ? [gathering.placeId] : [];
-  return { day: meetingDay(sql.today, gathering), gathering, placeIds, isNow: false };
+  const firstDay = dayOf(gathering.startedAt);
+  return { day: meetingDay(sql.today, gathering), firstDay, gathering, placeIds, isNow: false };
+}
+
+/** A day of the gathering on which the person was met and filed nowhere, which was most likely there. */
+async function findUnfiledDay(
+  sql: Sql,
+  personId: string,
+  { day, firstDay }: VenueOccasion,
+): Promise<CalendarDate | null> {
+  const row = await sql.first<{ day: CalendarDate }>(
+    `SELECT day FROM meeting WHERE personId = ? AND day BETWEEN ? AND ?
+     GROUP BY day HAVING count(gatheringId) + count(placeId) = 0 ORDER BY day LIMIT 1`,
+    personId,
+    firstDay,
+    day,
+  );
+  return row?.day ?? null;
 }
 
 /** Files people who are already in the notebook. With `countsAsVisit`, those in the circle get a connect. */
@@ -63,8 +82,9 @@ export async function meetAt(
   const occasion = await occasionAt(sql, venue);
   for (const personId of personIds) {
     await touchPerson(sql, personId);
-    await recordMeeting(sql, personId, occasion);
-    if (countsAsVisit) await logVisit(sql, personId, occasion.day);
+    const day = (await findUnfiledDay(sql, personId, occasion)) ?? occasion.day;
+    await recordMeeting(sql, personId, { ...occasion, day });
+    if (countsAsVisit) await logVisit(sql, personId, day);
   }
 }
 

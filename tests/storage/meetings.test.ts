@@ -174,3 +174,17 @@ test('the place used last is offered first, then the usual ones, and none from l
   }
   expect(names(await notebook.listLikelyPlaces(9))).toEqual(['School', 'Gym', 'Café']);
 });
+
+test('someone who was left unfiled on a day of the gathering joins it on that day', async () => {
+  const kit = await memoryNotebook();
+  const before = (await kit.capture('Al')).person.id;
+  kit.passDays(1);
+  const during = (await kit.capture('Ed')).person.id;
+  const id = await kit.startGathering('Expo');
+  kit.passDays(1);
+  await kit.notebook.meetAt([before, during], { kind: 'gathering', id });
+  expect(await kit.notebook.listGuestDays(id)).toMatchObject([
+    { name: 'Ed', day: '2027-01-07' },
+    { name: 'Al', day: '2027-01-08' },
+  ]);
+});
