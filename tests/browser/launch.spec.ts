@@ -1,4 +1,6 @@
 import { expect, test } from '../support/browserTest';
+import { giveFile } from '../support/errands';
+import { filesOf, generateNotebook, zipOf } from '../support/generated';
 
 test('a slow opening says so, and shows no page until the notebook is open', async ({
   app,
@@ -14,4 +16,12 @@ test('a slow opening says so, and shows no page until the notebook is open', asy
   release();
   await expect(app.heading('People')).toBeVisible();
   await expect(app.text('Opening your notebook…')).toHaveCount(0);
+});
+
+test('the empty first screen restores an export', async ({ app }) => {
+  await app.open();
+  const notebook = generateNotebook(3, 1);
+  await giveFile(app, app.button('Have an export? Restore it'), zipOf(filesOf(notebook)));
+  await expect(app.text('Restored 3 people')).toBeVisible();
+  await expect(app.row(notebook.persons[0].name)).toBeVisible();
 });

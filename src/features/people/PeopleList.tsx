@@ -6,19 +6,26 @@ import type { ListProps } from '@/components/SplitView';
 import { showWeekday } from '@/domain/calendar';
 import { showRecentDay } from '@/domain/occasion';
 import { GatheringBanner } from '@/entities/gatherings/GatheringBanner';
-import { ExportReminder, RestoreHint } from '@/entities/keeping/CopyHints';
 import { PersonRow } from '@/entities/people/PersonRow';
 import { useToday } from '@/state/useClock';
 import { usePeoplePages } from '@/state/usePeoplePages';
 import type { ListedPerson } from '@/storage/peopleList';
+import { ExportReminder } from './ExportReminder';
 
 interface Props extends ListProps {
   searchField: ReactNode;
   /** Shown in place of the list while something is searched for. */
   searchResults: ReactNode;
+  restoreHint: ReactNode;
 }
 
-export function PeopleList({ selectedId, onOpen, searchField, searchResults }: Props): ReactNode {
+export function PeopleList({
+  selectedId,
+  onOpen,
+  searchField,
+  searchResults,
+  restoreHint,
+}: Props): ReactNode {
   const { live, people, paging } = usePeoplePages();
   const today = useToday();
   const isSearching = !!searchResults;
@@ -50,7 +57,7 @@ export function PeopleList({ selectedId, onOpen, searchField, searchResults }: P
             title="Add the first person you want to remember."
             body="Tap + below. A name and one detail are enough, and they stay on this device."
           >
-            <RestoreHint />
+            {restoreHint}
           </Notice>
         )
       }

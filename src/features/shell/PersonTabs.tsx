@@ -5,6 +5,7 @@ import { PeopleList } from '@/features/people/PeopleList';
 import { PersonPage } from '@/features/people/PersonPage';
 import { SearchField } from '@/features/search/SearchField';
 import { SearchResults } from '@/features/search/SearchResults';
+import { RestoreHint } from '@/features/settings/RestoreHint';
 
 const PERSON = { Detail: PersonPage, route: '/person' } as const;
 
@@ -13,6 +14,7 @@ function SearchablePeople(list: ListProps): ReactNode {
   return (
     <PeopleList
       {...list}
+      restoreHint={<RestoreHint />}
       searchField={<SearchField query={query} onChange={setQuery} />}
       searchResults={query.trim() !== '' && <SearchResults query={query} onOpenPerson={list.onOpen} />}
     />

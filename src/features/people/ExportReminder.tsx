@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, RoundButton } from '@/components/Button';
+import { RoundButton } from '@/components/Button';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useNotebook } from '@/state/NotebookProvider';
@@ -30,11 +30,6 @@ export function ExportReminder(): ReactNode {
       />
     </View>
   );
-}
-
-/** For the empty first screen. */
-export function RestoreHint(): ReactNode {
-  return <Button label="Have an export? Restore it" kind="bare" onPress={openSettings} />;
 }
 
 const styles = StyleSheet.create({
