@@ -1,57 +1,10 @@
 import type { LinkWords } from './captureLink';
-import { blankDraft, hasWords, keyOf, type Draft, type Fact, type KnownPerson, type Receipt } from './draft';
-import {
-  withSentence,
-  withSpeech,
-  withWordTapped,
-  type Field,
-  type Reader,
-  type Target,
-} from './draftSpeech';
+import type { CaptureEvent, CaptureState } from './captureState';
+import { blankDraft, distinct, filingOf, hasWords, keyOf, type Draft, type Fact } from './draft';
+import { afterEnding, chooseMetAgain, setFact } from './draftEdits';
+import { withSentence, withSpeech, withWordTapped, type Field, type Reader } from './draftSpeech';
 import type { CalendarDate } from './model';
 import { fold, tidyLine } from './text';
-
-export type Undoable = { kind: 'saved'; receipt: Receipt } | { kind: 'discarded'; draft: Draft };
-
-/** All of Quick Capture. */
-export interface CaptureState {
-  draft: Draft;
-  /** How its words got there, until they are changed. */
-  arrival: 'typed' | 'resumed' | 'linked';
-  /** Other unsaved captures, the last shown first. */
-  waiting: Draft[];
-  /** Those that storage is writing now. */
-  saving: Draft[];
-  /** What a new draft is filed under. */
-  preset: Fact[];
-  /** Where speech is going, and the draft as it was before. Null there means a new person. */
-  take: (Target & { before: Draft | null }) | null;
-  /** The recogniser's other readings of the name. */
-  spellings: string[];
-  undoable: Undoable | null;
-  problem: string | null;
-  /** Save was refused, so an empty name is now an error. */
-  wasRefused: boolean;
-}
-
-export type CaptureEvent =
-  | { type: 'typed'; field: Field; text: string }
-  /** Keys in Name that came too soon for anyone to have read the sheet. */
-  | { type: 'typedUnread'; text: string }
-  | { type: 'micOn'; target: Target }
-  | { type: 'heard'; readings: string[] }
-  | { type: 'spelled'; name: string }
-  | { type: 'wordTapped'; index: number | null }
-  | { type: 'splitTaken' | 'discarded' | 'refused' | 'undone' }
-  | { type: 'metAgain'; person: KnownPerson | null }
-  | { type: 'factTaken' | 'factLeftOut'; fact: Fact }
-  | { type: 'presetChanged'; preset: Fact[] }
-  | { type: 'linked'; link: LinkWords }
-  | { type: 'resumed'; draft: Draft }
-  | { type: 'submitted'; addsAnother: boolean }
-  | { type: 'saved'; receipt: Receipt }
-  | { type: 'saveFailed'; draft: Draft; problem: string }
-  | { type: 'failed'; problem: string | null };
 
 export interface CaptureContext {
   today: CalendarDate;
@@ -77,6 +30,7 @@ export function openCapture(
     waiting: drafts.filter((draft) => draft !== resumed),
     saving: [],
     preset,
+    carried: [],
     take: null,
     spellings: [],
     undoable: null,
@@ -171,26 +125,16 @@ function followLink(
   return switchTo(state, state.waiting.find(isTwin) ?? linked, 'linked');
 }
 
-function chooseMetAgain(draft: Draft, person: KnownPerson | null): Draft {
-  const typed = draft.metAgain?.typed ?? draft.name;
-  return { ...draft, name: person?.name ?? typed, metAgain: person && { ...person, typed } };
-}
-
-function setFact(draft: Draft, fact: Fact, isOn: boolean): Draft {
-  const key = keyOf(fact);
-  const chosen = draft.chosen.filter((other) => keyOf(other) !== key);
-  const leftOut = draft.leftOut.filter((other) => other !== key);
-  return isOn
-    ? { ...draft, chosen: [...chosen, fact], leftOut }
-    : { ...draft, chosen, leftOut: [...leftOut, key] };
-}
-
 function submit(state: CaptureState, addsAnother: boolean, context: CaptureContext): CaptureState {
   const handedOver = { ...state, saving: [...state.saving, state.draft], take: null, problem: null };
   if (!addsAnother) return handedOver;
   // A place, day or gathering that was picked by hand most likely holds for the next person too.
-  const chosen = state.draft.chosen.filter(({ kind }) => ['place', 'day', 'gathering'].includes(kind));
-  return turnPage(handedOver, { ...fresh(state.preset, context), chosen }, 'typed');
+  const { day, gathering, places } = filingOf(state.draft);
+  const filed = [{ kind: 'day', day } as const, ...(gathering ? [gathering] : []), ...places].map(keyOf);
+  const carried = distinct([...state.carried, ...state.draft.chosen]).filter((fact) =>
+    filed.includes(keyOf(fact)),
+  );
+  return turnPage({ ...handedOver, carried }, fresh([...state.preset, ...carried], context), 'typed');
 }
 
 function failSave(state: CaptureState, draft: Draft, problem: string): CaptureState {
@@ -229,8 +173,10 @@ export function stepCapture(state: CaptureState, event: CaptureEvent, context: C
     case 'factTaken':
     case 'factLeftOut':
       return change(state, setFact(draft, event.fact, event.type === 'factTaken'), context);
-    case 'presetChanged':
-      return { ...change(state, { ...draft, preset: event.preset }, context), preset: event.preset };
+    case 'gatheringEnded': {
+      const preset = state.preset.filter(({ kind }) => kind !== 'gathering');
+      return { ...state, preset, draft: afterEnding(draft, event.gathering, context.today) };
+    }
     case 'linked':
       return followLink(state, event.link, context);
     case 'resumed':

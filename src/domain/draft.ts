@@ -1,4 +1,4 @@
-import { meetingDay } from './gatherings';
+import { daysOf, meetingDay } from './gatherings';
 import type { BirthdayFields, CalendarDate, Gathering, Named, PlaceChoice, Timestamp, Words } from './model';
 import { fold, tidyLine, uniqueKey } from './text';
 
@@ -122,8 +122,25 @@ export function factsOf(draft: Draft): Fact[] {
   return [...venue, ...held, { kind: 'visit' as const }].filter((fact) => fits(fact, draft));
 }
 
+/** What was said or tapped outranks a preset: another place replaces its place, and an earlier day its gathering. */
+function overruledIn({ preset, said, chosen, leftOut }: Draft): string[] {
+  const heard = said.filter((fact) => !leftOut.includes(keyOf(fact)));
+  const own = [...heard, ...chosen];
+  const day = own.filter((fact) => fact.kind === 'day').at(-1);
+  const isOwn = (key: string): boolean => own.some((fact) => keyOf(fact) === key);
+  return preset
+    .flatMap((fact) => {
+      if (fact.kind === 'place') return heard.some(({ kind }) => kind === 'place') ? keyOf(fact) : [];
+      const isTooEarly =
+        fact.kind === 'gathering' && day && heard.includes(day) && day.day < daysOf(fact).firstDay;
+      return isTooEarly && !isOwn(keyOf(fact)) ? [keyOf(fact), `place ${fact.placeId}`] : [];
+    })
+    .filter((key) => !isOwn(key));
+}
+
 export function filingOf(draft: Draft): Filing {
-  const { metAgain, chosen, leftOut } = draft;
+  const { metAgain, chosen } = draft;
+  const leftOut = [...draft.leftOut, ...overruledIn(draft)];
   // A number or birthday that is on file is replaced only by a tap.
   const wouldReplace = (fact: Fact): boolean =>
     !chosen.includes(fact) &&

@@ -1,4 +1,4 @@
-import type { CaptureState } from './capture';
+import type { CaptureState } from './captureState';
 import { hasWords, type Draft } from './draft';
 
 const storedDrafts = ({ draft, waiting, saving }: CaptureState): Draft[] =>

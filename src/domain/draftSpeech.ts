@@ -58,15 +58,33 @@ export function withSentence(draft: Draft, sentence: string, reader: Reader): Dr
   return { ...withSplit(draft, sentence, split), said };
 }
 
-/** The draft with a whole take of speech in it. Speech into an empty Name is a sentence. */
+const withoutStop = (text: string): string => text.replace(/[.。]$/, '');
+
+function isBareName(heard: string, reader: Reader): boolean {
+  const { words, nameAt } = reader.split(heard);
+  return nameAt.length === words.length;
+}
+
+/** Whether Name holds a heard sentence in which no name has come yet. */
+const awaitsName = ({ name, heard }: Draft): boolean =>
+  heard?.nameAt.length === 0 &&
+  heard.detail === '' &&
+  withoutStop(name) === withoutStop(tidyLine(heard.sentence));
+
+/**
+ * The draft with a whole take of speech in it. Speech into an empty Name is a sentence. After a pause it
+ * finishes that sentence, or adds to the name if it is one, or else goes to the detail.
+ */
 export function withSpeech(draft: Draft, { field, selection }: Target, heard: string, reader: Reader): Draft {
   const typed = draft[field];
   const kept = selection ? typed.slice(0, selection.start) + typed.slice(selection.end) : typed;
   if (field === 'name' && tidyLine(kept) === '') return withSentence(draft, heard, reader);
+  if (field === 'name' && !selection) {
+    if (awaitsName(draft)) return withSentence(draft, joinSpeech(withoutStop(typed), heard), reader);
+    if (!isBareName(heard, reader)) return withSpeech(draft, { field: 'detail', selection }, heard, reader);
+  }
 
-  const text = tidyLine(
-    spliceSpeech(typed, selection, field === 'name' ? heard.replace(/[.。]$/, '') : heard),
-  );
+  const text = tidyLine(spliceSpeech(typed, selection, field === 'name' ? withoutStop(heard) : heard));
   if (field === 'name') return { ...draft, name: text, metAgain: null };
   return { ...draft, detail: text, said: distinct([...draft.said, ...sureFacts(heard, reader)]) };
 }

@@ -204,3 +204,42 @@ test('keys pressed as a cold capture shows are all kept, apart from a waiting dr
   await page.keyboard.type(' Mensah');
   await expect(app.field('Name')).toHaveValue('Kofi Mensah');
 });
+
+async function leaveDraftAtConference(app) {
+  await app.page.clock.setSystemTime('2027-07-10T12:00:00');
+  await app.open();
+  await app.startGathering('PyCon');
+  await app.openCapture();
+  await app.field('Name').fill('Nadia');
+  await app.settle();
+  await app.page.clock.setSystemTime('2027-07-15T12:00:00');
+  await app.open('/capture');
+}
+
+test('typing over a draft from an earlier day starts a new person, however slowly', async ({ app, page }) => {
+  await leaveDraftAtConference(app);
+  await page.waitForTimeout(1_200);
+  await page.keyboard.type('Oscar');
+  await expect(app.field('Name')).toHaveValue('Oscar');
+  await app.tap('Draft: Nadia');
+  await page.keyboard.type('h');
+  await expect(app.field('Name')).toHaveValue('Nadiah');
+});
+
+test('a draft from a gathering stays under it when the gathering is ended late', async ({ app }) => {
+  await leaveDraftAtConference(app);
+  await app.tap('No, end it');
+  await app.tap('End on this day');
+  await expect(app.button('No, end it')).toBeHidden();
+  await app.save();
+  expect(await guests(app)).toEqual([['Nadia', 'PyCon']]);
+});
+
+test('a detail with no name can be saved as "?"', async ({ app }) => {
+  await app.open('/capture?detail=Red+scarf');
+  await expect(app.field('One detail')).toHaveValue('Red scarf');
+  await app.tap('Save');
+  await app.tap('Didn’t catch the name');
+  await app.save();
+  expect(await people(app)).toEqual(['?']);
+});

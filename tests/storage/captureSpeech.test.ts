@@ -170,3 +170,52 @@ test.each([
     { name: 'Ol', detail: 'Sails' },
   ]);
 });
+
+test.each([
+  [['Ravi keeps bees', 'and he has two daughters'], 'Ravi', 'Keeps bees and he has two daughters'],
+  [['Leo', 'he is a pilot'], 'Leo', 'he is a pilot'],
+  [['Leo.', 'Fontaine.'], 'Leo Fontaine', ''],
+  [['um this guy is', 'Henrik he builds synths'], 'Henrik', expect.stringMatching(/builds synths$/)],
+  [
+    ['Nina is a dentist', 'Omar is her husband'],
+    'Nina',
+    expect.stringMatching(/dentist Omar is her husband$/),
+  ],
+])('a second breath joins the first: %j', async (breaths, name, detail) => {
+  const { sheet } = await open();
+  for (const breath of breaths) await sheet.say(breath);
+  expect(sheet.draft).toMatchObject({ name, detail });
+});
+
+test('a place and a day that carry over give way to those that are said', async () => {
+  const { kit, sheet, chips, offers } = await open();
+  const facts = [
+    { kind: 'place', id: (await kit.notebook.addPlace('Boathouse', 'other')).id, name: 'Boathouse' },
+    { kind: 'day', day: '2027-01-01' },
+  ];
+  for (const fact of facts) await sheet.send({ type: 'factTaken', fact });
+  for (const name of ['Rosa', 'Tom']) {
+    await sheet.type('name', name);
+    await sheet.save({ addsAnother: true });
+    expect([chips(), filingOf(sheet.draft).day]).toEqual([['Boathouse'], '2027-01-01']);
+  }
+  await sheet.say('I met Sam at the Corner Cafe yesterday');
+  expect([chips(), offers(), filingOf(sheet.draft).day]).toEqual([
+    ['Corner Cafe'],
+    ['Boathouse'],
+    '2027-01-05',
+  ]);
+  await sheet.save({ addsAnother: true });
+  expect([chips(), filingOf(sheet.draft).day]).toEqual([[], '2027-01-06']);
+});
+
+test('someone met before a gathering began is only offered it', async () => {
+  const kit = await memoryNotebook();
+  await kit.startGathering('Expo', { id: null, name: 'Hall' });
+  const sheet = await openSheet(kit);
+  await sheet.say('I met Fatima yesterday, she is a nurse');
+  expect(chipsOf(filingOf(sheet.draft))).toEqual([]);
+  const fact = offerFacts(sheet.draft, [], sheet.reader).find(({ kind }) => kind === 'gathering');
+  await sheet.send({ type: 'factTaken', fact });
+  expect(names(chipsOf(filingOf(sheet.draft)))).toEqual(['Expo', 'Hall']);
+});

@@ -19,7 +19,7 @@ export interface Ender {
   /** How the gathering is to end, which the user is asked if it was left running. Null if they back out. */
   plan(gathering: Gathering): Promise<Ending | null>;
   /** Ends it and offers the memory game, or calls `instead` where a game would interrupt. */
-  end(gathering: Gathering, instead?: () => void): Promise<void>;
+  end(gathering: Gathering, instead?: (ended: Gathering) => void): Promise<void>;
   /** To be rendered by the caller. */
   sheet: ReactNode;
 }
@@ -43,14 +43,15 @@ export function useEnding(): Ender {
     return ending;
   }
 
-  async function end(gathering: Gathering, instead?: () => void): Promise<void> {
+  async function end(gathering: Gathering, instead?: (ended: Gathering) => void): Promise<void> {
     const ending = await plan(gathering);
     if (!ending) return;
     const ended = await notebook.endGathering(ending);
-    if (instead) return instead();
+    const stored = await notebook.getGathering(gathering.id);
+    if (instead) return instead(stored ?? gathering);
 
     const message = `${gathering.name} has ended`;
-    const count = (await notebook.getGathering(gathering.id))?.peopleCount ?? 0;
+    const count = stored?.peopleCount ?? 0;
     const body = `Go over the names of the ${countPeople(count)} while they’re fresh.`;
     if (count >= MIN_PLAYERS && (await ask({ title: message, body, yes: 'Practise names', no: 'Not now' }))) {
       return practise(gathering.id);

@@ -62,9 +62,13 @@ export function Mending({
     () => (heard || isHearing ? null : offerSplit(draft, reader)),
     [draft, heard, isHearing, reader],
   );
-  if (!heard && !split && spellings.length + waiting.length === 0) return null;
+  const lacksName = state.wasRefused && tidyLine(draft.name) === '' && tidyLine(draft.detail) !== '';
+  if (!heard && !split && !lacksName && spellings.length + waiting.length === 0) return null;
   return (
     <Strip label="Suggestions">
+      {lacksName && (
+        <Chip label="Didn’t catch the name" onPress={() => mend({ type: 'spelled', name: '?' })} />
+      )}
       {split && (
         <Chip
           icon="cut-outline"

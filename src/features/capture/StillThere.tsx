@@ -17,9 +17,9 @@ export function StillThere({ session: { state, file, focus } }: { session: Captu
   if (!gathering || !lingers || isAnswered) return null;
 
   const end = (): Promise<void> =>
-    ending.end(gathering, () => {
+    ending.end(gathering, (ended) => {
       setIsAnswered(true);
-      file({ type: 'presetChanged', preset: state.preset.filter(({ kind }) => kind !== 'gathering') });
+      file({ type: 'gatheringEnded', gathering: ended });
     });
   return (
     <View style={styles.question}>

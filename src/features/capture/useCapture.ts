@@ -2,7 +2,7 @@ import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 import type { FieldProps } from '@/components/Field';
-import type { CaptureEvent, CaptureState } from '@/domain/capture';
+import type { CaptureEvent, CaptureState } from '@/domain/captureState';
 import { readCaptureLink, type CaptureLink } from '@/domain/captureLink';
 import { needsReading } from '@/domain/captureOffers';
 import type { Field, Reader, Target } from '@/domain/draftSpeech';
@@ -54,7 +54,7 @@ export function useCapture(
   const { reader, current: getReader, load } = useReader();
   const store = useCaptureState(start, getReader);
   const { state, send } = store;
-  const isUnread = useIsUnread();
+  const isUnread = useIsUnread(state);
   const target = useRef<Target>({ field: 'name', selection: null });
   const focus = (field: Field = target.current.field): void => inputs[field].current?.focus();
   const forgetSelection = (): void => void (target.current = { ...target.current, selection: null });

@@ -1,12 +1,7 @@
 import { useRef, useState } from 'react';
 import { dayOf } from '@/domain/calendar';
-import {
-  openCapture,
-  stepCapture,
-  type CaptureContext,
-  type CaptureEvent,
-  type CaptureState,
-} from '@/domain/capture';
+import { openCapture, stepCapture, type CaptureContext } from '@/domain/capture';
+import type { CaptureEvent, CaptureState } from '@/domain/captureState';
 import { draftChanges } from '@/domain/draftChanges';
 import { UNREAD, type Reader } from '@/domain/draftSpeech';
 import { explain } from '@/domain/refusal';

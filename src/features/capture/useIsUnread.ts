@@ -1,4 +1,6 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { dayOf } from '@/domain/calendar';
+import type { CaptureState } from '@/domain/captureState';
 
 /** About how long it takes to notice that the sheet is not empty. */
 const READING_MS = 1_000;
@@ -7,12 +9,15 @@ const REMEMBERED_MS = 60_000;
 
 let closedAt = -Infinity;
 
-/** Tells whether the sheet has only just opened, with words that may come as a surprise. */
-export function useIsUnread(): () => boolean {
-  const readAt = useRef(0);
+/** Tells whether the words that the sheet opened with are unexpected: not read yet, or left on an earlier day. */
+export function useIsUnread(state: CaptureState): () => boolean {
+  const [opened] = useState(state);
+  const readAt = useRef<number | null>(null);
   useEffect(() => {
     if (Date.now() - closedAt > REMEMBERED_MS) readAt.current = Date.now() + READING_MS;
     return () => void (closedAt = Date.now());
   }, []);
-  return () => Date.now() < readAt.current;
+  return () =>
+    readAt.current !== null &&
+    (Date.now() < readAt.current || (state === opened && opened.draft.begunOn !== dayOf(new Date())));
 }

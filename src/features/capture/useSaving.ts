@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { goBack } from '@/components/pane';
-import type { Undoable } from '@/domain/capture';
+import type { Undoable } from '@/domain/captureState';
 import { hasWords, type Draft } from '@/domain/draft';
 import type { Field } from '@/domain/draftSpeech';
 import { captureForm, problemWith } from '@/domain/limits';
