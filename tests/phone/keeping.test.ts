@@ -1,7 +1,25 @@
 import { strFromU8, strToU8, unzipSync } from 'fflate';
 import { filesOf, generateNotebook, zipOf } from '../support/generated';
-import { CACHE, disk, DOCUMENTS, filesIn, JPEG_START, putFile, shareSheet, sqlite } from './device';
-import { capture, daysFromStart, edit, meet, row } from './errands';
+import {
+  CACHE,
+  disk,
+  DOCUMENTS,
+  filesIn,
+  JPEG_START,
+  notificationCentre,
+  putFile,
+  shareSheet,
+  sqlite,
+} from './device';
+import {
+  capture,
+  daysFromStart,
+  edit,
+  launchWithOverdueFriend,
+  letRemindersSettle,
+  meet,
+  row,
+} from './errands';
 import { launch, pass, press, quit, screen, type } from './harness';
 
 const DATABASE = `${DOCUMENTS}/SQLite/notebook.db`;
@@ -160,4 +178,17 @@ test('the empty screen leads to Restore, and a stale export gets one line that c
   await launch();
   await capture('Mei');
   expect(screen.queryByText(line)).toBeNull();
+});
+
+test('reminders go with Delete all, and come back when the same export is restored at once', async () => {
+  await launchWithOverdueFriend('Ana');
+  expect(notificationCentre.pending.size).toBe(60);
+  await press('Settings');
+  await exported();
+  await deleteAll();
+  expect(notificationCentre.pending.size).toBe(0);
+  await restore(shareSheet.shared[0].bytes);
+  await screen.findByText('Restored 1 person');
+  await letRemindersSettle();
+  expect(notificationCentre.pending.get('due-2027-03-11')?.content.body).toMatch(/Ana/);
 });

@@ -1,4 +1,4 @@
-import { deliverNotifications, isAndroid, links, notificationCentre } from './device';
+import { deliverNotifications, isAndroid, links, notificationCentre, sqlite } from './device';
 import {
   edit,
   heading,
@@ -44,7 +44,19 @@ test('the switch in Settings stops due reminders, and stays off after a relaunch
   expect(screen.getByRole('switch', { name: row('Birthday notices') })).toBeChecked();
 });
 
-test('a birthday notice that launches the app opens that person, and only once', async () => {
+test('reminders come back when switched on again after planning failed partway', async () => {
+  await launchWithOverdueFriend('Ana');
+  await press('Settings');
+  sqlite.failure = (sql) => /SET timetable/.test(sql) && 'disk I/O error';
+  for (const isOn of [false, true]) {
+    await press(row('Due reminders'), { role: 'switch' });
+    await letRemindersSettle();
+    expect(pending().includes(TOMORROW)).toBe(isOn);
+    sqlite.failure = () => null;
+  }
+});
+
+async function launchWithBirthday() {
   await launch();
   await meet('Ana');
   await press('Add to circle');
@@ -54,6 +66,20 @@ test('a birthday notice that launches the app opens that person, and only once',
     await choose('May');
   });
   await letRemindersSettle();
+}
+
+test('the other switch stops birthday notices alone', async () => {
+  const kinds = () => [...new Set(pending().map((id) => id.split('-')[0]))].sort();
+  await launchWithBirthday();
+  expect(kinds()).toEqual(['birthday', 'due']);
+  await relaunch({ link: 'friendshipnotebook://settings' });
+  await press(row('Birthday notices'), { role: 'switch' });
+  await letRemindersSettle();
+  expect(kinds()).toEqual(['due']);
+});
+
+test('a birthday notice that launches the app opens that person, and only once', async () => {
+  await launchWithBirthday();
   const reminder = [...notificationCentre.pending.values()].find(
     ({ content }) => content.title === 'Birthday',
   );

@@ -1,5 +1,5 @@
 import { createQueue } from '@/domain/queue';
-import { planReminders } from '@/domain/reminders';
+import { planReminders, type Timetable } from '@/domain/reminders';
 import { notifications } from '@/services/notifications';
 import type { Notebook } from '@/storage/notebook';
 
@@ -23,19 +23,17 @@ export function createReminderPlanner(notebook: Notebook, onAsked: () => void): 
       const isAllowed = (await notifications.access()) === 'granted';
       const choices = await notebook.getReminderSettings();
       const now = new Date();
-      // Most writes, a capture among them, change none of this.
-      const inputs = JSON.stringify([
-        isAllowed,
-        choices,
-        now.toDateString(),
-        now.getTimezoneOffset(),
-        members,
-      ]);
-      if (inputs === lastInputs) return;
+      const previous = await notebook.getTimetable();
+      // Most writes, a capture among them, change none of this. The timetable goes with a replaced notebook.
+      const inputsWith = (timetable: Timetable): string =>
+        JSON.stringify([isAllowed, choices, now.toDateString(), now.getTimezoneOffset(), members, timetable]);
+      if (inputsWith(previous) === lastInputs) return;
 
-      const plan = planReminders(isAllowed ? members : [], now, choices, await notebook.getTimetable());
+      // Planning that fails partway has already undone the last plan.
+      lastInputs = '';
+      const plan = planReminders(isAllowed ? members : [], now, choices, previous);
       await notifications.schedule(plan.reminders, plan.underWay);
       await notebook.keepTimetable(plan.timetable);
-      lastInputs = inputs;
+      lastInputs = inputsWith(plan.timetable);
     });
 }
