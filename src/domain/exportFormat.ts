@@ -86,6 +86,12 @@ export const LISTS = {
     .refine(
       ({ state, endedAt }) => (state === 'active') === (endedAt === null),
       'state and endedAt disagree.',
+    )
+    // Release 1 wrote such an end when the clock went back.
+    .overwrite((gathering) =>
+      gathering.endedAt !== null && gathering.endedAt < gathering.startedAt
+        ? { ...gathering, endedAt: gathering.startedAt }
+        : gathering,
     ),
   gatheringPersons: z.object({ gatheringId: id, personId: id, linkedAt: moment }),
   meetings: z

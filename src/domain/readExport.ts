@@ -55,11 +55,25 @@ function check<Output>(rule: z.ZodType<Output>, value: unknown, ...where: (strin
   throw damaged([...where, ...(issue?.path ?? [])].join('.'), issue?.message ?? '');
 }
 
+const looseName = (field: string): string => field.toLowerCase().replace(/[^a-z]/g, '');
+
+/** An unknown field is ignored and an absent one may be empty, so "Phone" would lose a number without a word. */
+function checkSpelling({ shape }: z.ZodObject, entry: unknown, ...where: (string | number)[]): void {
+  for (const given of Object.keys(entry ?? {})) {
+    if (given in shape) continue;
+    const meant = Object.keys(shape).find((field) => looseName(field) === looseName(given));
+    if (meant) throw damaged([...where, given].join('.'), `It should be spelt ${meant}.`);
+  }
+}
+
 /** Entry by entry, so that a million bad ones cost no more than the first. */
 function checkList(list: ListName, entries: unknown): unknown[] {
   if (!Array.isArray(entries))
     throw new Refusal(`That export is incomplete: ${JSON_FILE} has no list of ${list}.`);
-  return entries.map((entry, index) => check<unknown>(LISTS[list], entry, list, index));
+  return entries.map((entry, index) => {
+    checkSpelling(LISTS[list], entry, list, index);
+    return check<unknown>(LISTS[list], entry, list, index);
+  });
 }
 
 function checkLinks(notebook: ExportedNotebook): void {
@@ -104,6 +118,7 @@ export function readExport(bytes: Uint8Array): ExportedNotebook {
   // Each version has lists that are worked out from the others, and so are not read.
   const unread = Object.fromEntries((isVersion1 ? ['meetings'] : DERIVED_LISTS).map((list) => [list, []]));
   const given: Entry = { ...content, ...unread, ...(isVersion1 && { schemaVersion: 2 }) };
+  checkSpelling(envelope.shape.settings, given.settings, 'settings');
   const notebook = {
     ...check(envelope, given),
     ...Object.fromEntries(LIST_NAMES.map((list) => [list, checkList(list, given[list])])),

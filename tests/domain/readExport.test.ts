@@ -23,6 +23,16 @@ test('the summaries of meetings may be missing or stale', () => {
   expect(read({ personPlaces: undefined, gatheringPersons: [{ personId: 'gone' }] })).toEqual(read({}));
 });
 
+test('a field that the format lacks is ignored', () => {
+  expect(read({ persons: notebook.persons.map((each) => ({ ...each, colour: 'red' })) })).toEqual(read({}));
+});
+
+test.each([1, 2])('in version %i, a gathering never ends before it starts', (schemaVersion) => {
+  const times = { startedAt: '2027-06-10T18:00:00.000Z', endedAt: '2026-06-10T22:00:00.000Z' };
+  const { gatherings } = read({ schemaVersion, gatherings: [{ ...notebook.gatherings[0], ...times }] });
+  expect(gatherings).toMatchObject([{ endedAt: '2027-06-10T18:00:00.000Z' }]);
+});
+
 test.each(['latin1', 'utf16le'])('JSON in %s is refused, not misread', (encoding) => {
   const text = JSON.stringify({ ...notebook, myCard: { name: 'Zoë', phone: '', email: '' } });
   expect(() => readExport(Buffer.from(text, encoding))).toThrow(/UTF-8/);
@@ -38,6 +48,10 @@ test.each([
   [{ persons: [{ ...person, name: 'a'.repeat(101) }] }, /persons.0.name.*up to 100/],
   [{ persons: [{ ...person, photoUri: '../notebook.db' }] }, /persons.0.photoUri/],
   [{ persons: [{ ...person, birthdayMonth: 2, birthdayDay: 30 }] }, /no real date/],
+  [{ persons: [{ ...person, phone: undefined, Phone: '555 0132' }] }, /persons.0.Phone .* spelt phone/],
+  [{ meetings: [{ ...notebook.meetings[0], place_id: place.id }] }, /meetings.0.place_id .* spelt placeId/],
+  [{ settings: { reminderHour: 9, wantsdue: false } }, /settings.wantsdue .* spelt wantsDue/],
+  [{ persons: [null] }, /persons.0 .* a group of fields/],
   [{ persons: [person, person] }, /persons.1.*repeats/],
   [{ places: [place, { ...place, id: 'x', name: place.name.toUpperCase() }] }, /places.1.*repeats/],
 ])('bad content %# gets a message that says where', (change, message) => {
