@@ -2,17 +2,19 @@ import { strFromU8, unzipSync } from 'fflate';
 import ICAL from 'ical.js';
 import QRCode from 'react-native-qrcode-svg';
 import { addressBook, CACHE, deliverNotifications, filesIn, imageIn, shareSheet } from './device';
-import { capture, edit, heading, launchWithOverdueFriend, logConnect, meet, row } from './errands';
+import {
+  capture,
+  edit,
+  heading,
+  launchWithOverdueFriend,
+  logConnect,
+  meet,
+  row,
+  startGathering,
+} from './errands';
 import { choose, field, launch, openTab, pass, press, relaunch, screen, tapReminder, type } from './harness';
 
 const button = (name) => screen.getByRole('button', { name });
-
-async function startGathering(name) {
-  await openTab('Gatherings');
-  await press('Start gathering');
-  await type('Gathering name', name);
-  await press('Start');
-}
 
 describe('12. Airplane mode: with no network', () => {
   const network = jest.fn(() => {

@@ -1,12 +1,13 @@
 import { END, error, final, interim, NEWS, REFUSALS, SPEECH_SCRIPTS } from '../support/speechScripts';
 import { appIcon, isAndroid, lockScreen, motor, recogniser } from './device';
-import { capture, heading, isCaptureOpen } from './errands';
+import { capture, heading, isCaptureOpen, row, startGathering } from './errands';
 import {
   field,
   focus,
   hear,
   launch,
   openLink,
+  openTab,
   pass,
   press,
   pressShortcut,
@@ -105,12 +106,61 @@ describe('ways in', () => {
     expect(isCaptureOpen()).toBe(false);
   });
 
-  test('the lock-screen widget or the tile opens the sheet', async () => {
+  test('the lock-screen widget or the tile opens the sheet, cold and warm', async () => {
     await launch();
     const link = isAndroid
       ? 'friendshipnotebook://capture'
       : lockScreen.widgets.AddPerson.timeline[0].props.url;
     await relaunch({ link });
     expect(isCaptureOpen()).toBe(true);
+    await press('Close');
+    expect(isCaptureOpen()).toBe(false);
+    await openLink(link);
+    expect(isCaptureOpen()).toBe(true);
+  });
+
+  test('an App Action’s name and description fill both fields', async () => {
+    await launch({ link: 'friendshipnotebook://capture?text=Ravi%20Patel&detail=Keeps%20bees' });
+    expect(field('Name')).toHaveDisplayValue('Ravi Patel');
+    expect(field('One detail')).toHaveDisplayValue('Keeps bees');
+  });
+
+  test('a search finds someone by their detail, and offers to add a name that it lacks', async () => {
+    await launch();
+    await capture('Ravi', 'A beekeeper');
+    await type('Search everything', 'beekeeper');
+    await pass(500);
+    expect(screen.getByRole('button', { name: row('Ravi') })).toBeOnTheScreen();
+    await type('Search everything', 'Noor');
+    await pass(500);
+    expect(screen.queryByRole('button', { name: row('Ravi') })).toBeNull();
+    await press('Add Noor');
+    expect(field('Name')).toHaveDisplayValue('Noor');
+  });
+
+  test('"New person" on a place’s or an ended gathering’s page files them there', async () => {
+    await launch();
+    await capture('Ana');
+    await startGathering('Wedding');
+    await press(row('Wedding'));
+    await press('End gathering');
+    await press('Back');
+    await openTab('Places');
+    await press('Add place');
+    await type('Place name', 'Gym');
+    await press('Save');
+    for (const [tab, venue, name] of [
+      ['Places', 'Gym', 'Kai'],
+      ['Gatherings', 'Wedding', 'Mei'],
+    ]) {
+      await openTab(tab);
+      await press(row(venue));
+      await press('New person');
+      await type('Name', name);
+      await press('Save');
+      expect(heading(venue)).toBeOnTheScreen();
+      expect(screen.getByRole('button', { name: /^(Ana|Kai|Mei)/ })).toHaveTextContent(new RegExp(name));
+      await press('Back');
+    }
   });
 });

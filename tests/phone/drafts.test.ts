@@ -1,5 +1,5 @@
-import { capture } from './errands';
-import { field, launch, openLink, press, relaunch, screen, type } from './harness';
+import { capture, meet, row } from './errands';
+import { field, launch, leaveApp, openLink, press, relaunch, returnToApp, screen, type } from './harness';
 
 const LINK = 'friendshipnotebook://capture';
 
@@ -40,4 +40,28 @@ test('a link reaches a capture that another page has covered, and makes no secon
   await openLink(LINK);
   await press('Save');
   expect(screen.queryByLabelText('Name', { includeHiddenElements: true })).toBeNull();
+});
+
+test('typing that a phone call interrupts is there on return, and after a kill', async () => {
+  await launch({ link: LINK });
+  await type('Name', 'Tanaka');
+  await type('One detail', 'Keeps be');
+  await leaveApp();
+  await returnToApp();
+  expect(field('One detail')).toHaveDisplayValue('Keeps be');
+  await leaveApp();
+  await relaunch({ link: LINK });
+  expect(field('Name')).toHaveDisplayValue('Tanaka');
+  expect(field('One detail')).toHaveDisplayValue('Keeps be');
+});
+
+test('a half-written "What stuck" comes back after a kill', async () => {
+  await launch();
+  await meet('Ana');
+  await press('Log connect');
+  await type('What stuck', 'Moving to Lee');
+  await relaunch();
+  await press(row('Ana'));
+  await press('Log connect');
+  expect(field('What stuck')).toHaveDisplayValue('Moving to Lee');
 });

@@ -1,4 +1,4 @@
-import { choose, launch, pass, press, screen, START, type } from './harness';
+import { choose, launch, openTab, pass, press, screen, START, type } from './harness';
 
 const DAY_MS = 24 * 60 * 60_000;
 
@@ -22,6 +22,13 @@ export async function capture(name, detail = '', place?) {
 export async function meet(name, detail?) {
   await capture(name, detail);
   await press(row(name));
+}
+
+export async function startGathering(name) {
+  await openTab('Gatherings');
+  await press('Start gathering');
+  await type('Gathering name', name);
+  await press('Start');
 }
 
 export async function edit(change) {

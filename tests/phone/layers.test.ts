@@ -1,8 +1,20 @@
 import { act, fireEvent } from '@testing-library/react-native';
 import { AccessibilityInfo, TextInput } from 'react-native';
-import { isAndroid, system } from './device';
-import { isCaptureOpen, meet } from './errands';
-import { field, launch, openLink, openTab, pass, press, pressBack, screen, type } from './harness';
+import { isAndroid, sqlite, system } from './device';
+import { heading, isCaptureOpen, meet } from './errands';
+import {
+  field,
+  launch,
+  openLink,
+  openTab,
+  pass,
+  press,
+  pressBack,
+  pressShortcut,
+  screen,
+  tapReminder,
+  type,
+} from './harness';
 
 const isShown = (name) => screen.queryByRole('button', { name }) !== null;
 const androidTest = isAndroid ? test : test.skip;
@@ -73,6 +85,27 @@ test('a link shows capture over an open sheet, whose edits wait', async () => {
   expect(field('Name')).toHaveDisplayValue('Mei');
   await press('Save');
   expect(field('Gathering name')).toHaveDisplayValue('Wedding');
+});
+
+test('the icon shortcut and a reminder show over an open sheet, whose edits wait', async () => {
+  await launch();
+  await meet('Ana');
+  await press('Edit');
+  await type('Phone', '0123');
+  await pressShortcut();
+  expect(screen.queryByLabelText('Phone')).toBeNull();
+  await type('Name', 'Mei');
+  await press('Save');
+  expect(field('Name')).toHaveDisplayValue('Ana');
+  expect(field('Phone')).toHaveDisplayValue('0123');
+
+  const [[personId]] = [...sqlite.open][0].connection.exec("SELECT id FROM person WHERE name = 'Mei'")[0]
+    .values;
+  await tapReminder({ identifier: 'birthday', trigger: null, content: { data: { personId } } });
+  expect(heading('Mei')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Phone')).toBeNull();
+  await press('Back');
+  expect(field('Phone')).toHaveDisplayValue('0123');
 });
 
 test('the keyboard leaves a covered field, and returns to it', async () => {
