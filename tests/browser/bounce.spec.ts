@@ -85,11 +85,14 @@ for (const gap of [120, 300]) {
 
     test('on the gathering chip leave its place', async ({ app }) => {
       await app.open();
-      await app.startGathering('Wedding', 'Town hall');
+      // The names are as wide as each other, so that the place's button comes under the finger.
+      await app.startGathering('Barn dance', 'Dance barn');
       await app.openCapture();
-      await bounceOn(app.button('Remove Wedding'));
-      await expect(app.button('Remove Wedding')).toBeHidden();
-      await expect(app.button('Remove Town hall')).toBeVisible();
+      const finger = await centreOf(app.button('Remove Barn dance'));
+      await bounceOn(app.button('Remove Barn dance'));
+      await expect(app.button('Remove Barn dance')).toBeHidden();
+      const place = await centreOf(app.button('Remove Dance barn'));
+      expect(Math.hypot(place.x - finger.x, place.y - finger.y)).toBeLessThan(12);
     });
 
     test('on Start, End gathering, a game choice and Next each act once', async ({ app, page }) => {
@@ -117,8 +120,10 @@ for (const gap of [120, 300]) {
       await bounceOn(app.button('Settings'));
       await expect(app.heading('Settings')).toBeVisible();
       await bounceOn(app.row('Export'));
-      await expect(app.row('Export')).not.toContainText('Working');
-      await expect.poll(() => files.length).toBe(1);
+      await expect(app.row('Export')).toContainText('Last made');
+      await app.tap('Back');
+      await expect(app.heading('People')).toBeVisible();
+      expect(files).toHaveLength(1);
     });
   });
 }

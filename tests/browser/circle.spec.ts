@@ -1,5 +1,5 @@
 import { expect, test } from '../support/browserTest';
-import { logConnect, meet, meetOverdueFriend, restoreZip } from '../support/errands';
+import { edit, logConnect, meet, meetOverdueFriend, restoreZip } from '../support/errands';
 import { livedInNotebook, livedInZip } from '../support/livedIn';
 
 const GENTLE_LINE = /^A message is a good start/;
@@ -71,15 +71,27 @@ test('a connect dated tomorrow counts from midnight', async ({ app, page }) => {
   await expect(app.row('Tom')).toContainText('recent');
 });
 
-test('Undo of "Remove from circle" keeps the day of joining', async ({ app, page }) => {
+test('Undo of "Remove from circle" keeps the rhythm and the day of joining', async ({ app, page }) => {
   await page.clock.install({ time: new Date('2027-03-10T12:00:00') });
   await app.open();
   await meet(app, 'Ana');
   await app.tap('Add to circle');
-  await expect(app.text('Keeping up monthly · recent')).toBeVisible();
+  await edit(app, () => app.choose('Weekly'));
+  await expect(app.text('Keeping up weekly · recent')).toBeVisible();
   await page.clock.setSystemTime(new Date('2027-05-10T12:00:00'));
   await page.reload();
   await app.tap('Remove from circle');
   await app.tap('Undo');
-  await expect(app.text('Keeping up monthly · due')).toBeVisible();
+  await expect(app.text('Keeping up weekly · due')).toBeVisible();
+});
+
+test('closing Log connect asks about a changed date', async ({ app, page }) => {
+  const date = page.getByLabel('Date', { exact: true });
+  await app.open();
+  await meet(app, 'Ana');
+  await app.tap('Log connect');
+  await date.fill('2020-05-14');
+  await app.tap('Close');
+  await app.tap('Keep editing');
+  await expect(date).toHaveValue('2020-05-14');
 });
