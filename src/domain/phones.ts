@@ -1,7 +1,9 @@
 import {
   findPhoneNumbersInText,
   isSupportedCountry,
+  isValidPhoneNumber,
   parsePhoneNumberFromString,
+  validatePhoneNumberLength,
   type CountryCode,
 } from 'libphonenumber-js/min';
 import { westernDigits } from './text';
@@ -32,13 +34,22 @@ function onKeypad(spelled: string): string {
   return spelled.toUpperCase().replace(/[A-Z]/g, (letter) => KEYPAD.charAt(letter.charCodeAt(0) - 65));
 }
 
+/** In a run that is too long to be one number, the longest start that is one and ends at a space. */
+function validStart(run: string, region: string | null): string {
+  if (validatePhoneNumberLength(run, inRegion(region)) !== 'TOO_LONG') return '';
+  const starts = [...run.matchAll(/ /g)].map(({ index }) => run.slice(0, index)).reverse();
+  return starts.find((start) => isValidPhoneNumber(start, inRegion(region))) ?? '';
+}
+
 /** The numbers in a run of digit groups. A run that the library does not know, such as a local number, stays whole. */
 function numbersIn(run: string, region: string | null): string[] {
   // Two numbers in the same pattern, which the library cannot part when spaces are all they have between them.
   const twin = /^(.+)[ /]+\1$/.exec(run.replace(/\d/g, '0'))?.[1]?.trim() ?? '';
   const [first] = findPhoneNumbersInText(run, inRegion(region));
   const known = first?.startsAt === 0 ? run.slice(0, first.endsAt) : '';
-  const head = [known, run.slice(0, twin.length)].find((part) => countDigits(part) >= FEWEST_DIGITS.whole);
+  const head = [known, run.slice(0, twin.length), validStart(run, region)].find(
+    (part) => countDigits(part) >= FEWEST_DIGITS.whole,
+  );
   if (head === undefined) return [run];
   const rest = run.slice(head.length).replace(/^[ ./-]+/, '');
   return countDigits(rest) < FEWEST_DIGITS.whole ? [head] : [head, ...numbersIn(rest, region)];

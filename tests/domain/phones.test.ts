@@ -52,3 +52,11 @@ test('one number written twice is one choice, and an empty field is no problem',
   expect(dialled('06 39 98 00 01, +33639980001', 'FR')).toEqual(['+33639980001']);
   expect(phoneProblem(' ', 'FR')).toBeUndefined();
 });
+
+test.each([
+  ['415 555 0132 9-5', ['4155550132']],
+  ['415 555 0132 (202) 555-0143', ['4155550132', '2025550143']],
+  ['020 7946 0958', ['02079460958']],
+])('digits after a whole number are not run into it: %s', (field, dialled) => {
+  expect(readNumbers(field, 'US').map((number) => number.dialled)).toEqual(dialled);
+});
