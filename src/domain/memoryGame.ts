@@ -57,6 +57,13 @@ export function isRightAnswer({ person, choices }: Round, answer: string): boole
   return typed.every((word) => name.includes(word)) && typed.some(isAnEnd);
 }
 
+/** Null if nothing else is left. */
+function withoutName(detail: string, name: string): string | null {
+  const secret = withoutTitles(name).filter((word) => word.length > 1);
+  const masked = detail.replace(/[\p{L}\p{M}\p{N}]+/gu, (word) => (secret.includes(fold(word)) ? '…' : word));
+  return masked !== detail && wordsOf(masked).length === 0 ? null : masked.replace(/…( …)+/g, '…');
+}
+
 const detailKey = (detail: string): string => wordsOf(detail).join(' ') || detail;
 
 /** One round for each person, in random order. `players` are in the order they were met. */
@@ -92,7 +99,7 @@ export function dealRounds(players: Player[], random: () => number): Round[] {
     const alike = (detail !== null && namesByDetail.get(detailKey(detail))) || new Set([fold(name)]);
     return {
       person,
-      clue: detail ?? order,
+      clue: (detail && withoutName(detail, name)) ?? order,
       hint: alike.size > 1 ? order : null,
       choices: names.length < CHOICES ? null : choicesFor(name, alike),
     };

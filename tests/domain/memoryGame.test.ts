@@ -130,3 +130,14 @@ test.each([
 ])('with %j, what stands in the way is %j', (names, obstacle) => {
   expect(whyNoGame(names.map((name) => guest(name)))).toBe(obstacle);
 });
+
+test('a clue never holds the name', () => {
+  const guests = [
+    guest('Dr Chris Patel', { detail: 'From Leeds, chris Patel I think' }),
+    guest('Zoë', { detail: 'Zoe!' }),
+  ];
+  expect(dealRounds(guests, () => 0).map(({ clue }) => clue)).toEqual([
+    'From Leeds, … I think',
+    expect.stringMatching(/^The 2nd person/),
+  ]);
+});
