@@ -103,3 +103,12 @@ test('every place keeps its counts, dates and order, also when upgraded in anoth
     { seed: 1, numRuns: 80 },
   );
 });
+
+test('a gathering that ended before it began ends as it began', async () => {
+  const old = await connectInMemory(version1);
+  old.rows(`UPDATE gathering SET endedAt = '2020-01-01T00:00:00.000Z' WHERE state = 'ended'`);
+  const { rows } = await memoryNotebook(undefined, old.sqlite.export());
+  expect(rows(`SELECT endedAt = startedAt AS isMended FROM gathering WHERE state = 'ended'`)).toEqual([
+    { isMended: 1 },
+  ]);
+});

@@ -63,6 +63,8 @@ const COLUMNS = `
   ALTER TABLE person ADD contactWritten TEXT`;
 
 export async function toVersion2(sql: Sql): Promise<void> {
+  // A wrong clock could end a gathering before it began.
+  await sql.run('UPDATE gathering SET endedAt = startedAt WHERE endedAt < startedAt');
   const meetings = meetingsFromLinks({
     personPlaces: await sql.all('SELECT * FROM personPlace ORDER BY rowid'),
     gatheringPersons: await sql.all('SELECT * FROM gatheringPerson ORDER BY rowid'),
