@@ -47,6 +47,21 @@ test.each([
   ['Omar is good at the piano'],
   ['Met Ingrid in the red scarf'],
 
+  ['Grace Sat next to me at lunch vegan marathon runner'],
+  ['met grace at dinner big cricket fan'],
+  ['Met Grace at half past six'],
+  ['Met Grace at the coffee break'],
+  ['met grace at the breakfast club', 'new place Breakfast club?'],
+  ['Met Grace at Midnight Espresso', 'new place Midnight Espresso?'],
+  ['met grace at the climbing wall vegan marathon runner', 'new place Climbing wall?'],
+  ['met grace at the bakery big cricket fan', 'new place Bakery?'],
+  ['met grace at waitrose great laugh', 'new place Waitrose?'],
+  ['Met Grace at Blue Bottle big cricket fan', 'new place Blue Bottle?'],
+  ['Met Grace at Victoria station', 'new place Victoria station?'],
+  ['met grace at the natural history museum', 'new place Natural history museum?'],
+  ['met grace at pottery red hair big laugh'],
+
+
   ['Met Sarah yesterday at the gym', 'place The Gym', 'day 2027-06-09'],
   ['Yesterday at the gym', 'place The Gym', 'day 2027-06-09'],
   ['Last night I ran into Dev', 'day 2027-06-09'],
@@ -97,6 +112,49 @@ test.each([
   ['Tom and his wife keep goats'],
 ])('finds the facts in "%s"', (text, ...facts) => {
   expect(findFacts(text, KNOWN).map(show)).toEqual(facts);
+});
+
+describe('a part of a known name', () => {
+  const known = {
+    ...KNOWN,
+    places: named('Blue Door Cafe', 'Central Library', 'Home Depot', 'Piano Bar', 'West End', 'London'),
+    gatherings: named(
+      'PyCon 2027',
+      'Spring wedding',
+      'Team lunch',
+      'Beach wedding',
+      'Old wedding',
+      'London Marathon',
+      'Berlin offsite',
+    ),
+  };
+
+  test.each([
+    ['I met Noor at PyCon she does security', 'gathering PyCon 2027?'],
+    ['i met noor at py con security researcher', 'gathering PyCon 2027?'],
+    ['I met Noor at PyCon 2027', 'gathering PyCon 2027'],
+    ['I met Noor at PyCon 2025', 'new place PyCon 2025?'],
+    ['Met Noor at the Blue Door', 'place Blue Door Cafe?'],
+    ['met noor at the blue door vegan marathon runner', 'place Blue Door Cafe?'],
+    ['Met Noor in the library', 'place Central Library?'],
+    ['Met Noor at the wedding', 'gathering Spring wedding?', 'gathering Beach wedding?'],
+    ['Met Noor at the lunch', 'gathering Team lunch?'],
+    ['Met Noor at Blue Bottle, she spoke at PyCon', 'gathering PyCon 2027?', 'new place Blue Bottle?'],
+    ['Met Noor at the Blue Door Theatre', 'new place Blue Door Theatre?'],
+    ['met noor at the blue bottle', 'new place Blue bottle?'],
+    ['Met Noor at the door', 'new place Door?'],
+    ['Met Noor in London', 'place London'],
+    ['Met Noor at a wedding'],
+    ["Met Noor at Tom's wedding"],
+    ['Met Noor at lunch'],
+    ['Met Noor at the end'],
+    ['Met Noor in the spring'],
+    ['Noor works at home'],
+    ['Noor is good at the piano'],
+    ['Noor lives in Berlin'],
+  ])('in "%s"', (text, ...facts) => {
+    expect(findFacts(text, known).map(show)).toEqual(facts);
+  });
 });
 
 test('a known place comes with its id', () => {

@@ -40,7 +40,7 @@ export function findFacts(text: string, known: Known): Fact[] {
   const reading = read(splitWords(text), known);
   const name = findName(reading);
   return [
-    ...findPlaces(reading, name),
+    ...findPlaces(reading, name, known),
     ...findDay(reading, name, known),
     ...findPhone(reading.tokens, name, known.region),
     ...findBirthday(reading.tokens, name, known),
