@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { splitAt, understand } from '@/domain/sentence/understand';
 
 const NOTHING_KNOWN = { today: '2027-06-10', region: 'GB', places: [], gatherings: [] };
-const CASES = ['names', 'unpunctuated']
+const CASES = ['names', 'unpunctuated', 'unnamed', 'breaths']
   .flatMap((file) => readFileSync(`${__dirname}/sentence-${file}.txt`, 'utf8').split('\n'))
   .filter((line) => line !== '' && !line.startsWith('#'))
   .map((line) => line.split('|').map((field) => field.trim()))
@@ -19,6 +19,12 @@ test('says which words are the name', () => {
     nameAt: [3],
   });
   expect(understand('Tall guy in the red scarf', NOTHING_KNOWN).nameAt).toEqual([]);
+  expect(understand('Missed his name, rows', NOTHING_KNOWN)).toEqual({
+    name: '?',
+    detail: 'Rows',
+    words: ['Missed', 'his', 'name,', 'rows'],
+    nameAt: [],
+  });
   expect(understand(' ', NOTHING_KNOWN)).toEqual({ name: '', detail: '', words: [], nameAt: [] });
 });
 
@@ -48,6 +54,7 @@ test.each([
   ['Ravi, the beekeeper, Patel', [3, 0, 3], 'Ravi Patel', 'The beekeeper'],
   ['So Ra keeps bees', [0, 1], 'So Ra', 'Keeps bees'],
   ['Well keeps bees', [0], 'Well', 'Keeps bees'],
+  ['Missed his name, Gus maybe', [3], 'Gus', 'Maybe'],
   ['Ravi keeps bees.', [], 'Ravi keeps bees', ''],
   ['Ravi keeps bees', [-1, 0, 0.5, 9], 'Ravi', 'Keeps bees'],
 ])('tapping in "%s" the words %j', (heard, nameAt, name, detail) => {
@@ -87,6 +94,7 @@ describe('in any jumble of words', () => {
     const words = vocabulary.filter((word) => !/^(?:no|sorry|wait|mean)\b/i.test(word));
     const check = (heard) => {
       const { detail, name, nameAt, words: shown } = understand(heard, NOTHING_KNOWN);
+      fc.pre(name !== '?');
       fc.pre(wordsOf(heard).filter((word) => word === wordsOf(name)[0]).length <= 1);
       const isName = (index) => nameAt.length === 0 || nameAt.includes(index);
       expect(wordsOf(shown.join(' '))).toEqual(wordsOf(heard));
@@ -103,6 +111,7 @@ describe('in any jumble of words', () => {
   test('tapping the words that were found changes nothing', () => {
     const check = (heard) => {
       const found = understand(heard, NOTHING_KNOWN);
+      fc.pre(found.name !== '?');
       expect(splitAt(heard, found.nameAt)).toEqual(found);
     };
     fc.assert(fc.property(jumbleOf(vocabulary), check), { seed: 2, numRuns: 1000 });

@@ -61,6 +61,11 @@ test.each([
   ['met grace at the natural history museum', 'new place Natural history museum?'],
   ['met grace at pottery red hair big laugh'],
 
+  ["Didn't catch his name, at the gym yesterday", 'place The Gym', 'day 2027-06-09'],
+  ['? At Blue Bottle, tall', 'new place Blue Bottle?'],
+  ['Missed his name, came with Tom and Jess'],
+  ['Met Omar at. Blue Bottle', 'new place Blue Bottle?'],
+  ['Sam. his number is 07700. 900123', 'phone 07700 900123'],
 
   ['Met Sarah yesterday at the gym', 'place The Gym', 'day 2027-06-09'],
   ['Yesterday at the gym', 'place The Gym', 'day 2027-06-09'],

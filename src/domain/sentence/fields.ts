@@ -1,8 +1,18 @@
 import { capitalise } from '../text';
-import { findLeadIns } from './leadIns';
+import { findLeadIns, findOpening } from './leadIns';
 import type { Reading } from './reading';
-import { covers, isAbbreviation, tokenAt, trimEnd, withoutClitic, WORDS_READ } from './tokens';
+import {
+  covers,
+  isAbbreviation,
+  textOf,
+  tokenAt,
+  trimEnd,
+  withoutClitic,
+  WORDS_READ,
+  type Span,
+} from './tokens';
 import type { Understanding } from './types';
+import { NO_NAME } from './unnamed';
 
 const JOINING_MARKS = ' ,;:-–—，、；：،؛';
 
@@ -17,8 +27,14 @@ export function writeName(words: string[]): string {
   return withoutClitic(close(words.join('').replace(/\.{2,3} ?$|… ?$|! ?$/, '')));
 }
 
-function writeDetail(words: string[], reading: Reading, nameAt: number[]): string {
-  const { tokens, places } = reading;
+/** The detail, from what was said before the name and after it. */
+function joinDetail(before: string, after: string): string {
+  const gap = before === '' ? '' : /[.!?。]/.test(before.slice(-1)) ? ' ' : ', ';
+  return capitalise(close(before + gap + after));
+}
+
+function writeDetail(reading: Reading, nameAt: number[]): string {
+  const { words, tokens, places } = reading;
   const isName = new Set(nameAt);
   const from = places.findIndex((place) => place >= (nameAt[0] ?? 0));
   let to = from;
@@ -37,14 +53,20 @@ function writeDetail(words: string[], reading: Reading, nameAt: number[]): strin
   // "The plumber's name is Vic" leaves "The plumber".
   const isNamed = /^(?:name|called|named)$/.test(tokenAt(tokens, leadIns[1]?.from ?? -1).key);
   const opening = trimEnd(kept(0, cut), JOINING_MARKS);
-  const before = isNamed ? withoutClitic(opening) : opening;
-  const after = kept(cut, tokens.length) + unread;
-  const gap = before === '' ? '' : /[.!?。]/.test(before.slice(-1)) ? ' ' : ', ';
-  return capitalise(close(before + gap + after));
+  return joinDetail(isNamed ? withoutClitic(opening) : opening, kept(cut, tokens.length) + unread);
+}
+
+/** Fills both fields for a speaker who does not have the name. */
+export function fillUnnamed({ words, tokens }: Reading, admission: Span): Understanding {
+  const before = textOf(tokens, { from: findOpening(tokens, admission.from).to, to: admission.from });
+  const after = textOf(tokens, { from: admission.to, to: tokens.length }) + words.slice(WORDS_READ).join('');
+  const detail = joinDetail(trimEnd(before, JOINING_MARKS), after);
+  return { name: NO_NAME, detail, words: words.map((word) => word.trim()), nameAt: [] };
 }
 
 /** Fills both fields, given which words are the name. With none, the whole sentence stays in the name. */
-export function fillFields(words: string[], reading: Reading, nameAt: number[]): Understanding {
+export function fillFields(reading: Reading, nameAt: number[]): Understanding {
+  const { words } = reading;
   const shown = words.map((word) => word.trim());
   if (nameAt.length === 0) return { name: close(words.join('')), detail: '', words: shown, nameAt };
   const name = writeName(
@@ -54,5 +76,5 @@ export function fillFields(words: string[], reading: Reading, nameAt: number[]):
       return isBeforeGap ? `${close(word)} ` : word;
     }),
   );
-  return { name, detail: writeDetail(words, reading, nameAt), words: shown, nameAt };
+  return { name, detail: writeDetail(reading, nameAt), words: shown, nameAt };
 }

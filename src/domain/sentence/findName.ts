@@ -1,11 +1,12 @@
 import { cueBefore, CUES } from './cues';
 import { findNameEnd } from './nameEnd';
-import { judgeStart } from './nameStart';
+import { judgeStart, type Start } from './nameStart';
 import { weighLikelyName, weighOrdinaryWord, WEIGHT } from './nameWeight';
 import { ownsSomething } from './ownership';
 import { PAIR_WORDS, PARTICLES, TITLES } from './peopleWords';
 import type { Reading } from './reading';
 import { covers, keysOf, tokenAt, type Span, type Token } from './tokens';
+import { outlivesAdmission } from './unnamed';
 import { isPlainName } from './wordKinds';
 
 /** Nobody talks for longer than this before saying who. */
@@ -47,24 +48,36 @@ function isTooLong(tokens: Token[], { from, to }: Span): boolean {
   return join < 0 ? words.length > LONGEST_LOWER_CASE_NAME : join > Math.min(2, words.length - join - 1);
 }
 
+function weigh(reading: Reading, span: Span, start: Start): number {
+  const { tokens, admission } = reading;
+  if (ownsSomething(tokens, span)) return WEIGHT.none;
+  const weight = start === 'likely' ? weighLikelyName(reading, span) : weighOrdinaryWord(reading, span);
+  if (!admission) return weight;
+  // The speaker has no name to give, so a guess would be someone or something else.
+  const isPlausible = span.from < admission.from ? weight > WEIGHT.loose : start === 'likely';
+  return isPlausible && outlivesAdmission(tokens, admission, span)
+    ? Math.max(weight, WEIGHT.guess)
+    : WEIGHT.none;
+}
+
 /** The run of words that most strongly names the person, wherever it stands. */
 export function findName(reading: Reading): Span | undefined {
-  const { tokens, mentions } = reading;
+  const { tokens, mentions, admission } = reading;
   if (mentions.length === 0 && isPlainName(tokens)) return { from: 0, to: tokens.length };
   let best: Span | undefined;
   let bestWeight = WEIGHT.none;
   for (let from = 0; from < Math.min(tokens.length, WORDS_SEARCHED); from++) {
     const start = judgeStart(reading, from);
-    if (start === 'no') continue;
-    const span = { from, to: findNameEnd(reading, from) };
+    if (start === 'no' || (admission && covers(admission, from))) continue;
+    const end = findNameEnd(reading, from);
+    const span = { from, to: admission && from < admission.from ? Math.min(end, admission.from) : end };
     // A place of one word may open a longer name: "London Okafor".
     const mention = mentions.find((known) => covers(known, from));
     if (mention && (mention.to >= span.to || mention.to > mention.from + 1)) {
       from = mention.to - 1;
       continue;
     }
-    const weigh = start === 'likely' ? weighLikelyName : weighOrdinaryWord;
-    const weight = ownsSomething(tokens, span) ? WEIGHT.none : weigh(reading, span);
+    const weight = weigh(reading, span, start);
     if (weight > bestWeight) [best, bestWeight] = [span, weight];
     if (start === 'likely' || weight > WEIGHT.guess) from = span.to - 1;
   }

@@ -34,17 +34,24 @@ function findLeadInStart(tokens: Token[], name: Span): number {
   return from;
 }
 
+/** The lead-in that opens the sentence, if one ends by `end`: "I just met", "remember". */
+export function findOpening(tokens: Token[], end: number): Span {
+  let to = Math.min(end, LONGEST_OPENING);
+  const opens = (cue: RegExp): boolean => cueBefore(cue, tokens, to) === to;
+  while (to > 0 && ![CUES.met, CUES.command, CUES.thisIs].some(opens)) to--;
+  return { from: 0, to };
+}
+
 /** The tokens that say nothing about the person, as spans around the name. */
-export function findLeadIns({ tokens }: Reading, name: Span): Span[] {
-  const from = findLeadInStart(tokens, name);
-  let opening = Math.min(from, LONGEST_OPENING);
-  const opens = (cue: RegExp): boolean => cueBefore(cue, tokens, opening) === opening;
-  while (opening > 0 && ![CUES.met, CUES.command, CUES.thisIs].some(opens)) opening--;
+export function findLeadIns({ tokens, admission }: Reading, name: Span): Span[] {
+  let from = findLeadInStart(tokens, name);
+  // "What's his name" goes whole when the name follows it.
+  if (admission && admission.to <= name.from && from <= admission.to) from = Math.min(from, admission.from);
   const closing = /^(?:who(?= )|(?:is|was) (?:his|her|their) name)/.exec(
     keysOf(tokens, name.to, name.to + 3),
   );
   return [
-    { from: 0, to: opening },
+    findOpening(tokens, from),
     { from, to: name.from },
     { from: name.to, to: name.to + (closing?.[0].split(' ').length ?? 0) },
   ];

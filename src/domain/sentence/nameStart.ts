@@ -85,7 +85,7 @@ export function judgeStart(reading: Reading, from: number): Start {
   }
   if (TRAITS.has(key) || CUES.command.test(key)) return 'no';
 
-  const startsSentence = from === 0 || /[.!?] $/.test(tokenAt(tokens, from - 1).text);
+  const startsSentence = from === 0 || token.opensSentence || /[.!?] $/.test(tokenAt(tokens, from - 1).text);
   if (token.isCapital && !startsSentence) return 'likely';
   if (!looksLikeName(key)) return 'possible';
   return NAME_WORDS.has(token.key) ? judgeNameWord(reading, from) : 'likely';

@@ -171,7 +171,9 @@ export function weighOrdinaryWord(reading: Reading, name: Span): number {
   // "Stokes is a vet" does not open with a verb.
   const isNoun = !isVerb(key) || (to === 1 && isNounBeforeVerb(tokens, from));
   if (isRole(key) || isModifier(key) || !isNoun) return WEIGHT.none;
-  if (cueBefore(CUES.nameIs, tokens, from) > 0) return WEIGHT.announced;
+  // "His name badge" announces no name.
+  if (cueBefore(CUES.nameIs, tokens, from) > 0)
+    return /^(?:tag|badge)$/.test(key) ? WEIGHT.none : WEIGHT.announced;
   if (from > 0) {
     const isCued = [CUES.named, CUES.met].some((cue) => cueBefore(cue, tokens, from) > 0);
     return isCued && (standsApart || PREPOSITIONS.has(next)) ? WEIGHT.guess : WEIGHT.none;

@@ -1,16 +1,22 @@
+import { joinBreaths } from './breaths';
 import { FILLER_PHRASES, HESITATIONS, OPENING_FILLERS } from './cues';
 import { findMentions, type Mention } from './mentions';
 import { NAME_WORDS } from './peopleWords';
-import { readTokens, tokenAt, type Token } from './tokens';
+import { readTokens, tokenAt, type Span, type Token } from './tokens';
 import type { Known } from './types';
+import { findAdmission } from './unnamed';
 import { isForeign, isPlainName } from './wordKinds';
 
 /** A sentence with its fillers taken out. */
 export interface Reading {
+  /** The words heard, without the stops that end no sentence. */
+  words: string[];
   tokens: Token[];
   /** Where each token stands among the words heard. */
   places: number[];
   mentions: Mention[];
+  /** Where the speaker says that they do not have the name. */
+  admission: Span | undefined;
   isForeign: boolean;
   /** Whether names can be expected to have capitals. */
   isCased: boolean;
@@ -49,7 +55,7 @@ function countFiller(tokens: Token[], index: number, isOpening: boolean, inEngli
 }
 
 export function read(words: string[], known?: Known): Reading {
-  const heard = readTokens(words);
+  const heard = joinBreaths(readTokens(words));
   const inEnglish = !isForeign(heard.filter(({ key }) => !HESITATIONS.has(key)));
   const tokens: Token[] = [];
   const places: number[] = [];
@@ -69,9 +75,11 @@ export function read(words: string[], known?: Known): Reading {
     }
   }
   return {
+    words: words.map((word, index) => heard[index]?.text ?? word),
     tokens,
     places,
     mentions: known ? findMentions(tokens, known) : [],
+    admission: findAdmission(tokens),
     isForeign: !inEnglish,
     isCased: heard.some(({ isCapital, key }, index) => isCapital && index > 0 && !/^i(?:'|$)/.test(key)),
   };

@@ -10,6 +10,8 @@ export interface Token {
   isLower: boolean;
   /** Punctuation ends a phrase after this word. */
   endsPhrase: boolean;
+  /** It comes first or after a full stop, where a capital proves nothing. */
+  opensSentence: boolean;
 }
 
 /** Words `from` up to but not including `to`. */
@@ -23,7 +25,14 @@ export const WORDS_READ = 160;
 const WORD = /[^ —，、。；：،؛।]+[—，、。；：،؛।]*(?: [-–—]+(?= |$))? ?|[—，、。；：،؛।]+ ?/g;
 const PUNCTUATION = ' ,;:.!?…-–—，、。；：،؛।"“”„«»()';
 const PHRASE_END = /[,;:.!?…—，、。；：،؛।)]| [-–]/;
-const NO_TOKEN: Token = { text: '', key: '', isCapital: false, isLower: false, endsPhrase: true };
+const NO_TOKEN: Token = {
+  text: '',
+  key: '',
+  isCapital: false,
+  isLower: false,
+  endsPhrase: true,
+  opensSentence: false,
+};
 
 export function splitWords(sentence: string): string[] {
   return (
@@ -48,7 +57,7 @@ export function isAbbreviation(key: string): boolean {
   return ABBREVIATED_TITLES.has(key) || SUFFIXES.has(key) || isInitials(key);
 }
 
-function toToken(text: string): Token {
+function toToken(text: string, index: number, words: string[]): Token {
   const body = trimEnd(text);
   const tail = text.slice(body.length);
   const word = body.replace(/^["“„«(¿¡‘']+(?=.{3})|^["“„«(¿¡]+/, '');
@@ -57,7 +66,8 @@ function toToken(text: string): Token {
   const keepsStop = tail.trim() === '.' && isAbbreviation(key) && !SUFFIXES.has(key);
   // Georgian has capitals in Unicode, but names do not take them.
   const isLower = !isCapital && word !== word.toUpperCase() && !/[\u10d0-\u10ff]/.test(word);
-  return { text, key, isCapital, isLower, endsPhrase: PHRASE_END.test(tail) && !keepsStop };
+  const opensSentence = index === 0 || /[.!?] $/.test(words[index - 1] ?? '');
+  return { text, key, isCapital, isLower, endsPhrase: PHRASE_END.test(tail) && !keepsStop, opensSentence };
 }
 
 export function readTokens(words: string[]): Token[] {

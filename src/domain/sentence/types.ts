@@ -23,6 +23,6 @@ export interface Understanding {
   detail: string;
   /** The sentence as tappable words, with their punctuation. */
   words: string[];
-  /** Which words are the name. Empty when none was found, and `name` then holds the whole sentence. */
+  /** Which words are the name. With none, `name` is the whole sentence, or "?" if the speaker lacks it. */
   nameAt: number[];
 }

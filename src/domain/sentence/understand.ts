@@ -1,6 +1,6 @@
 /** Load this with `import()`: it brings a word list that launch does not need. */
 import { findBirthday, findDay } from './dateFacts';
-import { fillFields, writeName } from './fields';
+import { fillFields, fillUnnamed, writeName } from './fields';
 import { findName } from './findName';
 import { PAIR_WORDS } from './peopleWords';
 import { findPhone } from './phoneFact';
@@ -11,17 +11,17 @@ import type { Fact, Known, Understanding } from './types';
 
 /** Finds the name wherever it stands, and makes the rest of the sentence the detail. */
 export function understand(sentence: string, known: Known): Understanding {
-  const words = splitWords(sentence);
-  const reading = read(words, known);
+  const reading = read(splitWords(sentence), known);
   const name = findName(reading);
-  return fillFields(words, reading, name ? reading.places.slice(name.from, name.to) : []);
+  if (!name && reading.admission) return fillUnnamed(reading, reading.admission);
+  return fillFields(reading, name ? reading.places.slice(name.from, name.to) : []);
 }
 
 /** The same, when the user has said which of the words are the name. */
 export function splitAt(sentence: string, nameAt: number[]): Understanding {
   const words = splitWords(sentence);
   const chosen = [...new Set(nameAt)].filter((index) => index in words).sort((a, b) => a - b);
-  return fillFields(words, read(words), chosen);
+  return fillFields(read(words), chosen);
 }
 
 function findPair(tokens: Token[], name: Span | undefined): Fact[] {
@@ -39,11 +39,13 @@ function findPair(tokens: Token[], name: Span | undefined): Fact[] {
 export function findFacts(text: string, known: Known): Fact[] {
   const reading = read(splitWords(text), known);
   const name = findName(reading);
+  // "Didn't catch his name" stands where the name would.
+  const person = name ?? reading.admission;
   return [
-    ...findPlaces(reading, name, known),
-    ...findDay(reading, name, known),
-    ...findPhone(reading.tokens, name, known.region),
-    ...findBirthday(reading.tokens, name, known),
+    ...findPlaces(reading, person, known),
+    ...findDay(reading, person, known),
+    ...findPhone(reading.tokens, person, known.region),
+    ...findBirthday(reading.tokens, person, known),
     ...findPair(reading.tokens, name),
   ];
 }
