@@ -1,4 +1,6 @@
 /** Who may be the person whose name is being typed or has been heard. */
+import { PARTICLES, TITLES } from './sentence/peopleWords';
+import { fold, searchWords } from './text';
 import { matchByEar, matchStarts, type Match, type Vocabulary } from './vocabulary';
 
 export interface Namesake {
@@ -11,8 +13,21 @@ export interface Namesake {
 
 export const NEAR_NAME = 100;
 
-export function matchName(names: Vocabulary, typed: string): Match[] {
-  return [...matchStarts('name', names, typed), ...matchByEar(names, typed)];
+export interface NameWord {
+  /** A particle is the "de" of "Juan de la Cruz". */
+  role: 'forename' | 'particle' | 'other';
+  matches: Match[];
+}
+
+export function readName(names: Vocabulary, typed: string): NameWord[] {
+  const inOrder = [...new Set(fold(typed).split(' ').flatMap(searchWords))];
+  const forename = inOrder.length === 1 ? 0 : inOrder.findIndex((word) => !TITLES.has(word));
+  return inOrder.map((word, at): NameWord => {
+    const starts = matchStarts('name', names, word);
+    if (at > forename && at < inOrder.length - 1 && PARTICLES.has(word))
+      return { role: 'particle', matches: starts };
+    return { role: at === forename ? 'forename' : 'other', matches: [...starts, ...matchByEar(names, word)] };
+  });
 }
 
 function costOfWord({ fit, gap = 0 }: Match): number {
@@ -20,21 +35,33 @@ function costOfWord({ fit, gap = 0 }: Match): number {
   return NEAR_NAME + (fit === 'nickname' ? 2 : 1 + 2 * gap);
 }
 
-/** Takes the matches of each typed word. */
-export function findNamesakes(words: Match[][], holdersOf: (match: Match) => number[]): Namesake[] {
-  const costsByPerson = new Map<number, number[]>();
-  for (const matches of words) {
+interface Hit {
+  role: NameWord['role'];
+  cost: number;
+}
+
+/** Whether these words are enough to go on, though the others found nothing. */
+function isTelling(hits: Hit[]): boolean {
+  // The start of a word is too little: "Sam O" is not Olga.
+  if (hits.some(({ cost }) => cost === 1)) return false;
+  if (hits.some(({ role }) => role === 'forename')) return true;
+  // So is the sound of a later word: "Juan de la Cruz" may be Cruz, but is not Chris.
+  return hits.every(({ cost }) => cost === 0) && hits.some(({ role }) => role !== 'particle');
+}
+
+export function findNamesakes(words: NameWord[], holdersOf: (match: Match) => number[]): Namesake[] {
+  const hitsByPerson = new Map<number, Hit[]>();
+  for (const { role, matches } of words) {
     const best = new Map<number, number>();
     for (const match of matches) {
       const cost = costOfWord(match);
       for (const seq of holdersOf(match)) best.set(seq, Math.min(cost, best.get(seq) ?? cost));
     }
-    for (const [seq, cost] of best) costsByPerson.set(seq, [...(costsByPerson.get(seq) ?? []), cost]);
+    for (const [seq, cost] of best) hitsByPerson.set(seq, [...(hitsByPerson.get(seq) ?? []), { role, cost }]);
   }
-  return [...costsByPerson].flatMap(([seq, costs]): Namesake[] => {
-    const cost = costs.reduce((sum, each) => sum + each);
-    if (costs.length === words.length) return [{ seq, cost, mostWords: null }];
-    // The start of a word is too little to go on when other words are missing: "Sam O" is not Olga.
-    return costs.includes(1) ? [] : [{ seq, cost: cost + NEAR_NAME, mostWords: costs.length }];
+  return [...hitsByPerson].flatMap(([seq, hits]): Namesake[] => {
+    const cost = hits.reduce((sum, hit) => sum + hit.cost, 0);
+    if (hits.length === words.length) return [{ seq, cost, mostWords: null }];
+    return isTelling(hits) ? [{ seq, cost: cost + NEAR_NAME, mostWords: hits.length }] : [];
   });
 }

@@ -1,6 +1,6 @@
 import { LIMITS } from '@/domain/lengths';
 import type { PersonSummary } from '@/domain/model';
-import { findNamesakes, matchName, NEAR_NAME } from '@/domain/namesakes';
+import { findNamesakes, NEAR_NAME, readName } from '@/domain/namesakes';
 import { countCodePoints, searchWords } from '@/domain/text';
 import type { Sql } from './database';
 import { LAST_MET_AT, PERSON_SUMMARY } from './fragments';
@@ -21,11 +21,14 @@ export async function findMetBefore(
   typed: string,
   placeId: string | null,
 ): Promise<Acquaintance[]> {
-  const words = countCodePoints(typed) > LIMITS.name ? [] : searchWords(typed);
-  if (words.length === 0) return [];
+  if (countCodePoints(typed) > LIMITS.name || searchWords(typed).length === 0) return [];
   const { name: names } = await loadVocabularies(sql, ['name']);
-  const matches = words.map((word) => matchName(names, word));
-  const namesakes = findNamesakes(matches, await loadHolders(sql, matches.flat()));
+  const words = readName(names, typed);
+  const holdersOf = await loadHolders(
+    sql,
+    words.flatMap(({ matches }) => matches),
+  );
+  const namesakes = findNamesakes(words, holdersOf);
   const rows = await sql.all<Omit<Acquaintance, 'isNear'> & { cost: number }>(
     `SELECT ${PERSON_SUMMARY}, ${LAST_MET_AT} AS metAt, cost FROM (
        SELECT seq, value ->> 1 AS cost,

@@ -38,6 +38,25 @@ test('a full name offers someone known by part of it, and no one with another su
   expect(await offer('Sam O')).toEqual(['Sam Okafor', '~Sam']);
 });
 
+test('a particle or a later word offers no one by its sound alone', async () => {
+  const offer = await notebookOf(
+    'Chris',
+    'Dee',
+    'Lee',
+    'Al',
+    'Juan Lee',
+    'Cruz',
+    'Juan',
+    'Steven',
+    'Robert Smyth',
+  );
+  expect(await offer('Juan Carlos de la Cruz')).toEqual(['~Juan', '~Cruz']);
+  expect(await offer('Maria Cruz')).toEqual(['~Cruz']);
+  expect(await offer('Omar al Rashid')).toEqual([]);
+  expect(await offer('Dr Stephen de Vries')).toEqual(['~Steven']);
+  expect(await offer('Bob Smith Junior')).toEqual(['~Robert Smyth']);
+});
+
 test('someone just saved is offered, and someone just deleted is not', async () => {
   const { notebook, capture } = await memoryNotebook();
   const offered = async () => names(await notebook.findMetBefore('Stephen', null));
