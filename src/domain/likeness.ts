@@ -61,6 +61,21 @@ export function nicknamesOf(name: string): string[] {
   return found;
 }
 
+const TITLE_FORMS = [
+  ['dr', 'doctor'],
+  ['prof', 'professor'],
+  ['mr', 'mister'],
+  ['rev', 'reverend'],
+  ['fr', 'father'],
+  ['capt', 'captain'],
+  ['sgt', 'sergeant'],
+];
+
+/** "Doctor" for "Dr", and the other way round. */
+export function otherFormsOfTitle(word: string): string[] {
+  return TITLE_FORMS.find((forms) => forms.includes(word))?.filter((form) => form !== word) ?? [];
+}
+
 /** What "climbs" and "climbing" have in common. */
 export function stemOf(word: string): string {
   return isLatin(word) ? stem(word) : word;

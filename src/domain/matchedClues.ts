@@ -21,6 +21,8 @@ export interface MatchedClues {
   clues: string[];
   /** The words, as they are written, that are only like what was typed. */
   nearWords: string[];
+  /** For a partial match, all the words that matched, as they are written. */
+  matchedWords: string[];
   isByNameAlone: boolean;
 }
 
@@ -63,6 +65,7 @@ export function describeMatch(
   { name, detail, phone, texts, filing }: PersonTexts,
   evidence: Evidence[],
   bodyOf: (note: number) => string,
+  isPartial: boolean,
 ): MatchedClues {
   const on = (shelf: Evidence['shelf'], note?: number): Evidence[] =>
     evidence.filter((each) => each.shelf === shelf && each.note === note);
@@ -77,6 +80,12 @@ export function describeMatch(
       : (about.find(({ held }) => held.some((each) => each.word === word))?.text ?? '');
   }
 
+  const written = (each: Evidence): string =>
+    each.word
+      .split(' ')
+      .map((word) => asWritten(sourceOf(each), word))
+      .join(' ');
+
   return {
     detail: main ? quote(main.text, main.held) : detail,
     clues: [
@@ -87,8 +96,9 @@ export function describeMatch(
       ...(phone !== null && on('phone').length > 0 ? [phone] : []),
     ],
     isByNameAlone: evidence.every(({ shelf }) => shelf === 'name'),
-    nearWords: evidence
-      .filter(({ fit }) => isNearFit(fit))
-      .map((each) => asWritten(sourceOf(each), each.word)),
+    nearWords: evidence.filter(({ fit }) => isNearFit(fit)).map(written),
+    matchedWords: isPartial
+      ? [...new Set(evidence.filter(({ shelf }) => shelf !== 'phone').map(written))]
+      : [],
   };
 }

@@ -46,7 +46,7 @@ export function costOf({ shelf, fit, gap = 0 }: Match, typed: string): number {
 }
 
 /** One clue's best match for each person, name and note, as its position in `matches` plus one. */
-interface Marks {
+export interface Marks {
   typed: string;
   matches: Match[];
   costs: number[];
@@ -56,7 +56,10 @@ interface Marks {
   noteOfPerson: Int32Array;
 }
 
-function mark({ typed, isOptional, matches: all }: Clue, { holdersOf, owners, lastPerson }: Holdings): Marks {
+export function mark(
+  { typed, isOptional, matches: all }: Clue,
+  { holdersOf, owners, lastPerson }: Holdings,
+): Marks {
   const priced = all.map((match) => ({ match, cost: costOf(match, typed) })).sort((a, b) => a.cost - b.cost);
   const perPerson = (): Int32Array => new Int32Array(lastPerson + 1);
   const [person, name, noteOfPerson] = [perPerson(), perPerson(), perPerson()];
@@ -80,7 +83,7 @@ function mark({ typed, isOptional, matches: all }: Clue, { holdersOf, owners, la
 }
 
 /** Of the rows that a list of marks has, the cheapest, and of equals the newest. */
-function cheapest(lists: Int32Array[], limit: number, costOfRow: (seq: number) => number): number[] {
+export function cheapest(lists: Int32Array[], limit: number, costOfRow: (seq: number) => number): number[] {
   const candidates = new Uint8Array(lists[0]?.length ?? 0);
   for (const list of lists)
     for (let seq = list.length - 1; seq > 0; seq--) if (list[seq] !== 0) candidates[seq] = 1;
@@ -100,7 +103,7 @@ function cheapest(lists: Int32Array[], limit: number, costOfRow: (seq: number) =
 
 const costAt = ({ costs }: Marks, position = 0): number => costs[position] ?? Infinity;
 
-function evidenceAt({ typed, matches }: Marks, position = 0, note?: number): Evidence[] {
+export function evidenceAt({ typed, matches }: Marks, position = 0, note?: number): Evidence[] {
   const match = matches[position - 1];
   if (!match) return [];
   return [{ ...match, sought: isNearFit(match.fit) ? match.word : typed, note: note || undefined }];

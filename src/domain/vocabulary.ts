@@ -1,5 +1,5 @@
 /** Which of the notebook's words a typed word can mean. */
-import { canSlip, isOneSlip, nicknamesOf, soundGap, soundKeys, stemOf } from './likeness';
+import { canSlip, isOneSlip, nicknamesOf, otherFormsOfTitle, soundGap, soundKeys, stemOf } from './likeness';
 import { holdsDigits } from './phoneDigits';
 
 /** The words of names, of all else that is said about a person, of notes and of phone numbers are kept apart. */
@@ -12,6 +12,7 @@ export type Fit = 'whole' | 'start' | 'inside' | 'form' | 'sound' | 'nickname' |
 
 export interface Match {
   shelf: Shelf;
+  /** One word, or two with a space between them for a name that was typed as one. */
   word: string;
   fit: Fit;
   /** How many letters apart two names that sound alike are spelt. */
@@ -80,6 +81,8 @@ export function matchAnywhere(shelf: Shelf, vocabulary: Vocabulary, typed: strin
   });
 }
 
+const hasName = (names: Vocabulary, word: string): boolean => wordsStarting(names, `${word} `).length > 0;
+
 export function matchByEar(names: Vocabulary, typed: string): Match[] {
   const shelf = 'name';
   const lines = soundKeys(typed).flatMap((key) =>
@@ -89,8 +92,26 @@ export function matchByEar(names: Vocabulary, typed: string): Match[] {
     const gap = soundGap(typed, word);
     return gap === null ? [] : [{ shelf, word, fit: 'sound', gap }];
   });
-  const nicknames = nicknamesOf(typed).filter((word) => wordsStarting(names, `${word} `).length > 0);
+  const nicknames = nicknamesOf(typed).filter((word) => hasName(names, word));
   return [...sounds, ...nicknames.map((word): Match => ({ shelf, word, fit: 'nickname' }))];
+}
+
+/** "Meiling" for Mei Ling. */
+export function matchJoined(names: Vocabulary, typed: string): Match[] {
+  const shortest = isUnspaced(typed) ? 1 : 2;
+  const matches: Match[] = [];
+  for (let cut = shortest; cut <= typed.length - shortest; cut++) {
+    const [first, second] = [typed.slice(0, cut), typed.slice(cut)];
+    if (first !== second && hasName(names, first) && hasName(names, second))
+      matches.push({ shelf: 'name', word: `${first} ${second}`, fit: 'form' });
+  }
+  return matches;
+}
+
+export function matchTitle(names: Vocabulary, typed: string): Match[] {
+  return otherFormsOfTitle(typed)
+    .filter((word) => hasName(names, word))
+    .map((word) => ({ shelf: 'name', word, fit: 'form' }));
 }
 
 const SHORTEST_STEM = 3;

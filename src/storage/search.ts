@@ -1,11 +1,12 @@
-import { isShort, readClues, requiredWords } from '@/domain/clues';
+import { isShort, readClues, type Clue, type Reach } from '@/domain/clues';
 import { accept, searchText } from '@/domain/limits';
 import { describeMatch, type MatchedClues, type PersonTexts } from '@/domain/matchedClues';
 import type { PersonSummary } from '@/domain/model';
-import { rank, type Ranked, type Ranking } from '@/domain/ranking';
+import { rankPartly, readPartialClues } from '@/domain/partialRanking';
+import { pickerQuery, searchQuery, type Query } from '@/domain/query';
+import { rank, type Holdings, type Ranked, type Ranking } from '@/domain/ranking';
 import { snippet } from '@/domain/snippet';
-import { searchWords } from '@/domain/text';
-import { isNearFit } from '@/domain/vocabulary';
+import { isNearFit, type Shelf } from '@/domain/vocabulary';
 import type { Sql } from './database';
 import { holdsAll, PERSON_SUMMARY } from './fragments';
 import { listGatherings, type CountedGathering } from './gatherings';
@@ -29,32 +30,30 @@ export interface SearchResults {
   notes: FoundNote[];
   gatherings: CountedGathering[];
   places: CountedPlace[];
+  /** Only when all of those are empty: people who match some of the words, up to the limit for people. */
+  partial: FoundPerson[];
 }
 
-export type SearchLimits = Record<keyof SearchResults, number>;
+export type SearchLimits = Record<Exclude<keyof SearchResults, 'partial'>, number>;
 
-interface Query {
-  text: string;
-  words: string[];
-}
+const SHELVES: Shelf[] = ['name', 'about', 'note', 'phone'];
+
+const holdingsOf = (sql: Sql, clues: Clue[]): Promise<Holdings> =>
+  loadHoldings(
+    sql,
+    clues.flatMap(({ matches }) => matches),
+  );
 
 async function findRanking(sql: Sql, query: Query, limits: Record<keyof Ranking, number>): Promise<Ranking> {
-  const vocabularies = await loadVocabularies(sql, ['name', 'about', 'note', 'phone']);
-  async function attempt(startsOnly: boolean): Promise<Ranking> {
-    const clues = readClues(vocabularies, query, startsOnly);
+  const vocabularies = await loadVocabularies(sql, SHELVES);
+  async function attempt(reach: Reach): Promise<Ranking> {
+    const clues = readClues(vocabularies, query, reach);
     if (clues.length === 0) return { people: [], notes: [] };
-    return rank(
-      clues,
-      await loadHoldings(
-        sql,
-        clues.flatMap(({ matches }) => matches),
-      ),
-      limits,
-    );
+    return rank(clues, await holdingsOf(sql, clues), limits);
   }
-  const quick = requiredWords(query.words).some(isShort) && (await attempt(true));
+  const quick = query.required.some(isShort) && (await attempt('starts'));
   const isEnough = quick && quick.people.length >= limits.people && quick.notes.length >= limits.notes;
-  return isEnough ? quick : attempt(false);
+  return isEnough ? quick : attempt('anywhere');
 }
 
 interface Rows {
@@ -89,13 +88,18 @@ async function readRows(sql: Sql, { people, notes }: Ranking, words: string[]): 
 const bySeq = <Row extends { seq: number }>(rows: Row[]): Map<number, Omit<Row, 'seq'>> =>
   new Map(rows.map(({ seq, ...row }) => [seq, row]));
 
-function describePeople(ranked: Ranked[], rows: Rows): FoundPerson[] {
+function describePeople(ranked: Ranked[], rows: Rows, isPartial: boolean = false): FoundPerson[] {
   const [people, notes] = [bySeq(rows.people), bySeq(rows.notes)];
   return ranked.flatMap(({ seq, evidence }) => {
     const person = people.get(seq);
     if (!person) return [];
     const { id, name, photoUri } = person;
-    return { id, name, photoUri, ...describeMatch(person, evidence, (note) => notes.get(note)?.body ?? '') };
+    return {
+      id,
+      name,
+      photoUri,
+      ...describeMatch(person, evidence, (note) => notes.get(note)?.body ?? '', isPartial),
+    };
   });
 }
 
@@ -113,21 +117,30 @@ function describeNotes(ranked: Ranked[], rows: Rows): FoundNote[] {
 /** The best fits first. `words` are folded; with none, everyone. */
 export async function findPeople(sql: Sql, limit: number, words: string[]): Promise<PersonSummary[]> {
   if (words.length === 0) return listPeople(sql, limit);
-  const ranking = await findRanking(sql, { words, text: words.join(',') }, { people: limit, notes: 0 });
+  const ranking = await findRanking(sql, pickerQuery(words), { people: limit, notes: 0 });
   return describePeople(ranking.people, await readRows(sql, ranking, []));
 }
 
-export async function search(sql: Sql, query: string, limits: SearchLimits): Promise<SearchResults> {
-  const text = accept(searchText, query);
-  const words = searchWords(text);
-  if (words.length === 0) return { people: [], notes: [], gatherings: [], places: [] };
-  const ranking = await findRanking(sql, { words, text }, limits);
-  const required = requiredWords(words);
+async function findPartial(sql: Sql, query: Query, limit: number): Promise<FoundPerson[]> {
+  const clues = readPartialClues(await loadVocabularies(sql, SHELVES), query);
+  const people = clues.length === 0 ? [] : rankPartly(clues, await holdingsOf(sql, clues), limit);
+  return people.length === 0
+    ? []
+    : describePeople(people, await readRows(sql, { people, notes: [] }, []), true);
+}
+
+export async function search(sql: Sql, typed: string, limits: SearchLimits): Promise<SearchResults> {
+  const query = searchQuery(accept(searchText, typed));
+  const { required } = query;
+  if (required.length === 0) return { people: [], notes: [], gatherings: [], places: [], partial: [] };
+  const ranking = await findRanking(sql, query, limits);
   const rows = await readRows(sql, ranking, required);
-  return {
+  const found = {
     people: describePeople(ranking.people, rows),
     notes: describeNotes(ranking.notes, rows),
     gatherings: rows.hasGatherings ? await listGatherings(sql, limits.gatherings, required) : [],
     places: rows.hasPlaces ? await listPlaces(sql, limits.places, required) : [],
   };
+  const isEmpty = Object.values(found).every((group) => group.length === 0);
+  return { ...found, partial: isEmpty ? await findPartial(sql, query, limits.people) : [] };
 }

@@ -43,12 +43,22 @@ export async function loadVocabularies<Wanted extends Shelf>(
   return vocabularies as Record<Wanted, Vocabulary>;
 }
 
+function holdersOfBoth(holders: Map<string, number[]>, pair: string): number[] {
+  const [first = [], second = []] = pair.split(' ').map((word) => holders.get(word));
+  const others = new Set(second);
+  return first.filter((seq) => others.has(seq));
+}
+
 export async function loadHolders(sql: Sql, matches: Match[]): Promise<Holdings['holdersOf']> {
   const { holders } = memoryOf(sql);
-  const missing = matches.filter(({ shelf, word }) => !holders[shelf].has(word));
+  const missing = matches
+    .flatMap((match) =>
+      match.word.includes(' ') ? match.word.split(' ').map((word) => ({ ...match, word })) : match,
+    )
+    .filter(({ shelf, word }) => !holders[shelf].has(word));
   const lists = await readHolders(sql, missing);
   missing.forEach(({ shelf, word }, index) => holders[shelf].set(word, lists[index] ?? []));
-  return ({ shelf, word }) => holders[shelf].get(word) ?? [];
+  return ({ shelf, word }) => holders[shelf].get(word) ?? holdersOfBoth(holders[shelf], word);
 }
 
 async function readOwnership(sql: Sql): Promise<NonNullable<Memory['ownership']>> {

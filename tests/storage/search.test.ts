@@ -47,7 +47,8 @@ test.each(CASES)('"%s" searched as "%s": found %s, in every group', async (store
   const { notebook, capture, startGathering } = await memoryNotebook();
   await notebook.saveNote((await capture(stored)).person.id, 'note', stored);
   await startGathering(stored, await notebook.addPlace(stored, 'other'));
-  const counts = Object.values(await notebook.search(typed, LIMITS)).map((group) => group.length);
+  const { people, notes, gatherings, places } = await notebook.search(typed, LIMITS);
+  const counts = [people, notes, gatherings, places].map((group) => group.length);
   expect(counts).toEqual(Array(4).fill(Number(isFound)));
 });
 

@@ -1,3 +1,4 @@
+import { isLittle } from '@/domain/query';
 import { fold } from '@/domain/text';
 import { generateNotebook, seededRandom } from '../support/generated';
 import { memoryNotebook } from '../support/memoryNotebook';
@@ -51,7 +52,7 @@ test('the exact matches are just those that a plain scan finds, and a shorter li
       const start = pick([0, Math.floor(random() * word.length)]);
       return word.slice(start, start + pick([1, 2, 4, 9]));
     });
-    if (parts.includes('in') || parts.includes('at')) continue;
+    if (parts.some(isLittle)) continue;
     const found = await find(parts.join(' '), people.length);
     const exact = found.filter(({ nearWords }) => nearWords.length === 0);
     const scanned = people.filter(({ text }) => parts.every((part) => text.includes(part)));

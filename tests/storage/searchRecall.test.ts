@@ -1,4 +1,4 @@
-import { couldBeName } from '@/domain/clues';
+import { couldBeName } from '@/domain/query';
 import { locate } from '@/domain/snippet';
 import { memoryNotebook, names, personForm } from '../support/memoryNotebook';
 
@@ -107,6 +107,18 @@ describe('a person is found', () => {
   });
 });
 
+test.each([
+  ['Mei Ling', 'Meiling', 'Mei Ling'],
+  ['Mary Ann Lee', 'maryann lee', 'Mary Ann'],
+  ['王 小明', '王小明', '王 小明'],
+  ['Doctor Amara Okafor', 'Dr. Okafor', 'Doctor'],
+  ['Dr. Amara Okafor', 'doctor okafor', 'Dr'],
+])('%s is a near match for "%s"', async (name, typed, word) => {
+  const { notebook, capture } = await memoryNotebook();
+  for (const each of [name, 'Mei Chen', 'Ling Wu', 'Sam Okafor']) await capture(each);
+  expect((await notebook.search(typed, LIMITS)).people).toMatchObject([{ name, nearWords: [word] }]);
+});
+
 test('whole words come before starts, then parts, then near matches', async () => {
   const { notebook, capture } = await memoryNotebook();
   await capture('Noor', 'Loves art.');
@@ -156,13 +168,14 @@ test('a failed write leaves search as it was', async () => {
 });
 
 test('only what could be a name is offered for adding', () => {
-  const offered = ['Noor', 'anne-marie o’brien', '王小明', 'J. R. Smith', 'कोमल'];
+  const offered = ['Noor', 'anne-marie o’brien', '王小明', 'J. R. Smith', 'कोमल', 'He Wei', 'An Nguyen'];
   const not = [
     '56789',
     '+49 1234',
     '%',
     'a@b.org',
     'Sarah from work',
+    'she was tall',
     'tall man red hat beard',
     'a'.repeat(101),
   ];

@@ -7,7 +7,7 @@ import { ReadFailure } from '@/components/Page';
 import { Row, RowGroup } from '@/components/Row';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
-import { couldBeName } from '@/domain/clues';
+import { couldBeName, lacksLittleName } from '@/domain/query';
 import { capitalise, tidyLine } from '@/domain/text';
 import { GatheringRow } from '@/entities/gatherings/GatheringRow';
 import { PersonRow } from '@/entities/people/PersonRow';
@@ -19,8 +19,11 @@ import { space } from '@/theme/tokens';
 /** Each is one more than is shown, which tells whether there are more. */
 const FIRST_LIMITS: SearchLimits = { people: 9, notes: 6, gatherings: 4, places: 4 };
 
-function remarkOn({ nearWords, clues }: FoundPerson): string {
-  return [...(nearWords.length > 0 ? [`Near match: ${nearWords.join(', ')}`] : []), ...clues].join('\n');
+function remarkOn({ matchedWords, nearWords, clues }: FoundPerson): string {
+  const listed = (label: string, words: string[]): string[] =>
+    words.length > 0 ? [`${label}: ${words.join(', ')}`] : [];
+  const exactWords = matchedWords.filter((word) => !nearWords.includes(word));
+  return [...listed('Matches', exactWords), ...listed('Near match', nearWords), ...clues].join('\n');
 }
 
 interface Props {
@@ -35,7 +38,7 @@ export function SearchResults({ query, onOpenPerson }: Props): ReactNode {
   if (live.isError) return <ReadFailure live={live} />;
   if (!live.data) return null;
 
-  const { people, notes, gatherings, places } = live.data;
+  const { people, notes, gatherings, places, partial } = live.data;
   const name = tidyLine(query);
   const addButton = (kind: ButtonKind): ReactNode =>
     couldBeName(name) && (
@@ -45,6 +48,25 @@ export function SearchResults({ query, onOpenPerson }: Props): ReactNode {
         onPress={() => router.push({ pathname: '/capture', params: { name } })}
       />
     );
+  const personRows = (found: FoundPerson[]): ReactNode[] =>
+    found.map((person, index) => (
+      <PersonRow
+        key={index}
+        person={person}
+        remark={remarkOn(person)}
+        onPress={() => onOpenPerson(person.id)}
+      />
+    ));
+  // No card here, so that the first rows are in sight above the keyboard.
+  if (partial.length > 0) {
+    return (
+      <View style={{ gap: space.md }}>
+        <Text face="cardTitle">Nothing found.</Text>
+        {group('people', personRows(partial), 'Some of the words')}
+        {addButton('plain')}
+      </View>
+    );
+  }
   if (people.length + notes.length + gatherings.length + places.length === 0) {
     return (
       <Notice icon="search-outline" title="Nothing found.">
@@ -59,14 +81,14 @@ export function SearchResults({ query, onOpenPerson }: Props): ReactNode {
   // Stephen may be someone new, however like Steven he sounds.
   const isOnlyNear =
     gatherings.length + places.length === 0 &&
-    people.every(({ nearWords }) => nearWords.length > 0) &&
+    people.every((person) => person.nearWords.length > 0 || lacksLittleName(person.name, query)) &&
     people.some(({ isByNameAlone }) => isByNameAlone);
 
-  function group(kind: keyof SearchLimits, rows: ReactNode[]): ReactNode {
+  function group(kind: keyof SearchLimits, rows: ReactNode[], label: string = capitalise(kind)): ReactNode {
     const showMore = (): void => setAsked({ query, limits: { ...limits, [kind]: limits[kind] * 3 } });
     return (
       rows.length > 0 && (
-        <Section label={capitalise(kind)}>
+        <Section label={label}>
           <RowGroup>
             {rows.slice(0, limits[kind] - 1)}
             {rows.length >= limits[kind] && <Row isProse title={`More ${kind}`} onPress={showMore} />}
@@ -79,17 +101,7 @@ export function SearchResults({ query, onOpenPerson }: Props): ReactNode {
   // Rows are keyed by position, so each keystroke updates them instead of building them anew.
   return (
     <View style={{ gap: space.md }}>
-      {group(
-        'people',
-        people.map((person, index) => (
-          <PersonRow
-            key={index}
-            person={person}
-            remark={remarkOn(person)}
-            onPress={() => onOpenPerson(person.id)}
-          />
-        )),
-      )}
+      {group('people', personRows(people))}
       {group(
         'notes',
         notes.map(({ id, body, find, isNear, personId, personName }, index) => (
