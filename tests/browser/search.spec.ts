@@ -45,3 +45,34 @@ test('a note that was found opens with its match, and leads to its person', asyn
   await app.tap('Open Mei');
   await expect(app.heading('Mei')).toBeVisible();
 });
+
+test('a search with a word off lists who matches the others, above the offer to add', async ({ app }) => {
+  await app.open();
+  await app.capture('Ines Nguyen', 'Plays cello');
+  await app.field('Search everything').fill('cello lady');
+  await expect(app.text('Nothing found.')).toBeVisible();
+  await expect(app.heading('Some of the words')).toBeVisible();
+  await expect(app.row('Ines')).toContainText('Matches: cello');
+  const [row, add] = [await app.row('Ines').boundingBox(), await app.button('Add cello lady').boundingBox()];
+  expect(add.y).toBeGreaterThan(row.y);
+
+  await app.field('Search everything').fill('An Nguyen');
+  await expect(app.button('Add An Nguyen')).toBeVisible();
+  await app.field('Search everything').fill('woman who plays cello');
+  await app.row('Ines').click();
+  await expect(app.heading('Ines Nguyen')).toBeVisible();
+});
+
+test('"Same person as…" starts with the same and similar names', async ({ app }) => {
+  await app.open();
+  await app.capture('Marcus', 'Climbs');
+  await app.capture('Markus', 'Paints');
+  await app.capture('Zoe', 'Sings');
+  await app.capture('Marcus', 'Runs');
+  await app.row('Marcus').filter({ hasText: 'Runs' }).click();
+  await app.tap('Same person as…');
+  const rows = app.dialog('Same person as…').getByRole('button', { name: /Marcus|Markus|Zoe/ });
+  await expect(rows).toHaveText([/Marcus.*Climbs/, /Markus/, /Zoe/]);
+  await app.field('Find a person').fill('zoe');
+  await expect(rows).toHaveText([/Zoe/]);
+});

@@ -80,7 +80,7 @@ export function MergeSheet({ person, onClose }: Props): ReactNode {
   const other = useLive('getPerson', otherId).data;
   return (
     <Sheet title="Same person as…" onClose={onClose}>
-      <PersonPicker exceptId={person.id}>
+      <PersonPicker exceptId={person.id} likeName={person.name}>
         {(people) =>
           people.map((each) => <PersonRow key={each.id} person={each} onPress={() => setOtherId(each.id)} />)
         }
