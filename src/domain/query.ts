@@ -18,7 +18,7 @@ const LITTLE_NAMES = 'a an he her i my on to'.split(' ');
 const LITTLE_WORDS = [
   ...LINKING_WORDS,
   ...LITTLE_NAMES,
-  ...'about are for had has him his is she that their they this was we were whos whose'.split(' '),
+  ...'about are for had has him his is she that their them they this was we were whos whose'.split(' '),
 ];
 /** How anyone is described. "Lives in Bristol" is about Bristol. */
 const VAGUE_WORDS = `man woman guy lady girl boy person someone one called named name live lives lived living
