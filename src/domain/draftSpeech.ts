@@ -1,7 +1,7 @@
 import { distinct, type Draft, type Fact } from './draft';
 import type { Words } from './model';
 import { joinSpeech, spliceSpeech, type Selection } from './spokenText';
-import { tidyLine } from './text';
+import { NO_NAME, tidyLine } from './text';
 
 export type Field = keyof Words;
 
@@ -80,6 +80,7 @@ export function withSpeech(draft: Draft, { field, selection }: Target, heard: st
   const kept = selection ? typed.slice(0, selection.start) + typed.slice(selection.end) : typed;
   if (field === 'name' && tidyLine(kept) === '') return withSentence(draft, heard, reader);
   if (field === 'name' && !selection) {
+    if (tidyLine(typed) === NO_NAME && isBareName(heard, reader)) return withSentence(draft, heard, reader);
     if (awaitsName(draft)) return withSentence(draft, joinSpeech(withoutStop(typed), heard), reader);
     if (!isBareName(heard, reader)) return withSpeech(draft, { field: 'detail', selection }, heard, reader);
   }

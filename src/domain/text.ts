@@ -95,3 +95,6 @@ export function westernDigits(text: string): string {
     return zero === undefined ? digit : String(code - zero);
   });
 }
+
+/** Stands for a name that was not caught. */
+export const NO_NAME = '?';

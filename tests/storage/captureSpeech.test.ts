@@ -174,6 +174,7 @@ test.each([
 test.each([
   [['Ravi keeps bees', 'and he has two daughters'], 'Ravi', 'Keeps bees and he has two daughters'],
   [['Leo', 'he is a pilot'], 'Leo', 'he is a pilot'],
+  [['didn’t catch his name, tall guy', 'Henrik'], 'Henrik', 'Tall guy'],
   [['Leo.', 'Fontaine.'], 'Leo Fontaine', ''],
   [['um this guy is', 'Henrik he builds synths'], 'Henrik', expect.stringMatching(/builds synths$/)],
   [

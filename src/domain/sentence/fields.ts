@@ -1,4 +1,4 @@
-import { capitalise } from '../text';
+import { capitalise, NO_NAME } from '../text';
 import { findLeadIns, findOpening } from './leadIns';
 import type { Reading } from './reading';
 import {
@@ -12,7 +12,6 @@ import {
   type Span,
 } from './tokens';
 import type { Understanding } from './types';
-import { NO_NAME } from './unnamed';
 
 const JOINING_MARKS = ' ,;:-–—，、；：،؛';
 

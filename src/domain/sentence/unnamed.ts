@@ -1,10 +1,8 @@
 /** The words with which a speaker says that they do not have the name. */
+import { NO_NAME } from '../text';
 import { ANYONE, NAMED_THINGS } from './peopleWords';
 import { isPossessive, keysOf, tokenAt, type Span, type Token } from './tokens';
 import { isRole, looksLikeName } from './wordKinds';
-
-/** What the notebook holds as the name of someone whose name is not known. */
-export const NO_NAME = '?';
 
 const SPEAKER = `(?:(?:but|and|so|though|although|sorry|sadly|unfortunately) ){0,2}(?:(?:i|we)(?:'ve|'m|'d)? )?(?:(?:have|had|got|am|already|always|totally|completely|just|still|actually|honestly|really) ){0,3}`;
 const NOT = `(?:(?:did|do|could|have|ca)n'?t|(?:did|do|could|can) ?not|not|never)(?: quite| really| even| actually)?`;

@@ -7,7 +7,7 @@ import { Touchable } from '@/components/Touchable';
 import { offerSplit } from '@/domain/captureOffers';
 import type { Draft, Heard } from '@/domain/draft';
 import { holdsHeard } from '@/domain/draftSpeech';
-import { tidyLine } from '@/domain/text';
+import { NO_NAME, tidyLine } from '@/domain/text';
 import { colour, corner, space } from '@/theme/tokens';
 import type { CaptureSession } from './useCapture';
 
@@ -67,7 +67,7 @@ export function Mending({
   return (
     <Strip label="Suggestions">
       {lacksName && (
-        <Chip label="Didn’t catch the name" onPress={() => mend({ type: 'spelled', name: '?' })} />
+        <Chip label="Didn’t catch the name" onPress={() => mend({ type: 'spelled', name: NO_NAME })} />
       )}
       {split && (
         <Chip
@@ -95,7 +95,7 @@ export function Mending({
         />
       ))}
       {heard && <HeardWords heard={heard} onTap={(index) => mend({ type: 'wordTapped', index })} />}
-      {heard && heard.nameAt.length > 0 && (
+      {heard && (heard.nameAt.length > 0 || draft.name === NO_NAME) && (
         <Chip
           icon="arrow-undo-outline"
           label="Put back as heard"
