@@ -8,6 +8,7 @@ import { useNotebook } from '@/state/NotebookProvider';
 import { sweepPhotos } from '@/state/photoKeeping';
 import { useSpeechObstacle } from '@/state/useSpeechObstacle';
 import { installCaptureWidget } from '@/widgets/captureWidget';
+import { warmUp } from './warmUp';
 
 /** Long enough for the first capture to be over. */
 const SWEEP_AFTER_MS = 20_000;
@@ -26,6 +27,7 @@ export function Background(): null {
   useSpeechObstacle();
   useReminders();
   usePhotoRecovery();
+  useEffect(() => warmUp(), []);
   useEffect(() => onIconShortcut(() => router.navigate('/capture')), []);
   useEffect(() => {
     chore(installCaptureWidget);
