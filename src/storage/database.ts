@@ -39,6 +39,8 @@ export interface Database {
   onCommit(listener: (changed: ReadonlySet<string>) => void): () => void;
   /** Rewrites the files so that they hold nothing that was deleted. */
   scrub(): Promise<void>;
+  /** For after a very large write, whose log every launch and the next commit would go through again. */
+  emptyLog(): Promise<void>;
 }
 
 export interface OpenDatabase extends Database {
@@ -63,6 +65,8 @@ const BEFORE_WRITING = `
   PRAGMA secure_delete = ON;
   PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -32000`;
+
+const EMPTY_LOG = 'PRAGMA wal_checkpoint(TRUNCATE)';
 
 async function inTransaction<Result>(
   connection: SqlConnection,
@@ -130,6 +134,8 @@ async function migrate(
     await sql.exec(`PRAGMA user_version = ${migrations.length}`);
   });
   await sql.exec('PRAGMA foreign_keys = ON');
+  // The upgrade stands even if there is no room for this.
+  await sql.exec(EMPTY_LOG).catch(() => undefined);
 }
 
 export async function openDatabase(
@@ -171,7 +177,8 @@ export async function openDatabase(
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    scrub: () => enqueue(() => connection.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')),
+    scrub: () => enqueue(() => connection.exec(`VACUUM; ${EMPTY_LOG}`)),
+    emptyLog: () => enqueue(() => connection.exec(EMPTY_LOG)),
     close: () => enqueue(connection.close),
   };
 }

@@ -129,6 +129,7 @@ export type Notebook = Reads &
   Bound<typeof WRITES> & {
     keepDraft: KeepDraft;
     scrub(): Promise<void>;
+    emptyLog(): Promise<void>;
     /** Calls the listener after each write, drafts aside, until the returned function is called. */
     subscribe(listener: (mayHaveChanged: MayHaveChanged) => void): () => void;
   };
@@ -162,6 +163,7 @@ export function createNotebook(database: Database): Notebook {
     ...bind(WRITES, database.write),
     keepDraft: createDraftKeeper(database),
     scrub: database.scrub,
+    emptyLog: database.emptyLog,
     subscribe: (listener) =>
       database.onCommit((changed) => {
         if (changed.size === 1 && changed.has('draft')) return;

@@ -17,6 +17,7 @@ export function createReopenable(): Reopenable {
     read: async (task) => (await opened()).read(task),
     write: async (task) => (await opened()).write(task),
     scrub: async () => (await opened()).scrub(),
+    emptyLog: async () => (await opened()).emptyLog(),
     onCommit(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -18,10 +18,14 @@ test('a slow opening says so, and shows no page until the notebook is open', asy
   await expect(app.text('Opening your notebook…')).toHaveCount(0);
 });
 
-test('the empty first screen restores an export', async ({ app }) => {
+test('the empty first screen restores an export, which leaves no log for launches to read', async ({
+  app,
+}) => {
   await app.open();
   const notebook = generateNotebook(3, 1);
   await giveFile(app, app.button('Have an export? Restore it'), zipOf(filesOf(notebook)));
   await expect(app.text('Restored 3 people')).toBeVisible();
   await expect(app.row(notebook.persons[0].name)).toBeVisible();
+  const [[, pagesInLog]] = await app.sql('PRAGMA wal_checkpoint');
+  expect(pagesInLog).toBe(0);
 });

@@ -108,7 +108,7 @@ async function replace(
   onProgress(0.95);
   await removePhotos(replaced);
   // The restore stands even if there is no room to tidy up after it.
-  if (into === 'inUse') await notebook.scrub().catch(() => undefined);
+  await (into === 'inUse' ? notebook.scrub() : notebook.emptyLog()).catch(() => undefined);
   return { people: content.persons.length, photosLeftOut: leftOut.size };
 }
 
