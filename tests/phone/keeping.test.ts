@@ -166,8 +166,9 @@ test('Delete all that is killed at its first step finishes at the next launch', 
 test('the empty screen leads to Restore, and a stale export gets one line that can be dismissed', async () => {
   const line = /Export a copy/;
   await launch();
+  disk.toPick = new Uint8Array(exportOf(10, 1));
   await press(/Restore/);
-  await restore(exportOf(10, 1));
+  await press('Settings');
   await exported();
   jest.setSystemTime(daysFromStart(40));
   await launch();
