@@ -19,7 +19,7 @@ const CARD_WIDTH = 200;
 
 const clueOf = ({ detail, metAt }: Acquaintance): string => [metAt, detail].filter(Boolean).join(' · ');
 
-export function MetBefore({ session: { state, mend } }: { session: CaptureSession }): ReactNode {
+export function MetBefore({ session: { state, mend, focus } }: { session: CaptureSession }): ReactNode {
   const { name, metAgain } = state.draft;
   const notebook = useNotebook();
   const attempt = useAttempt();
@@ -37,6 +37,8 @@ export function MetBefore({ session: { state, mend } }: { session: CaptureSessio
     });
   const onToggle = ({ id }: Acquaintance): Promise<void> =>
     attempt(async () => {
+      // Before the read, or a quick key would land in the name that is about to be replaced.
+      if (!chosen) focus('detail');
       const person = chosen ? null : await notebook.getKnownPerson(id);
       mend({ type: 'metAgain', person }, chosen ? 'name' : 'detail');
     });
