@@ -29,3 +29,13 @@ test('the empty first screen restores an export, which leaves no log for launche
   const [[, pagesInLog]] = await app.sql('PRAGMA wal_checkpoint');
   expect(pagesInLog).toBe(0);
 });
+
+test('the browser’s Back returns to the first page as it was left', async ({ app, page }) => {
+  await app.open();
+  await app.field('Search everything').fill('bees');
+  await app.tap('Settings');
+  await expect(app.heading('Settings')).toBeVisible();
+  await page.goBack();
+  await expect(app.heading('People')).toBeVisible();
+  await expect(app.field('Search everything')).toHaveValue('bees');
+});

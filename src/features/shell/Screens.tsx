@@ -1,5 +1,5 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { readingOnlyInSight } from '@/state/onScreen';
 import { colour } from '@/theme/tokens';
@@ -44,9 +44,12 @@ const Routes = memo(function Routes(): ReactNode {
 
 /** Built unseen while the database opens, since the two take about as long. */
 export function Screens({ isShown }: { isShown: boolean }): ReactNode {
+  // Mounted with the router itself, the first page would enter the browser's history without its keys,
+  // and Back would rebuild the whole app.
+  const isRouterReady = useDeferredValue(true, false);
   return (
     <View collapsable={false} aria-hidden={!isShown} style={[styles.screens, !isShown && styles.unseen]}>
-      <Routes />
+      {isRouterReady && <Routes />}
     </View>
   );
 }
