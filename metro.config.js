@@ -10,6 +10,9 @@ config.transformer.getTransformOptions = async (_entries, { platform }) => ({
   transform: { experimentalImportSupport: platform !== 'web', inlineRequires: true },
 });
 
+// Brackets tell a browser to compile each module while it parses, on another thread.
+config.transformer.minifierConfig.output.wrap_func_args = true;
+
 // Unused, and too heavy to ship: a 1 MB icon font for expo-router's native tabs, and zod's messages in 50 languages.
 const isUnused = (name, importer) =>
   name.startsWith('@expo-google-fonts/material-symbols') ||

@@ -13,7 +13,7 @@ export function splitScript(folder) {
   const [tag, path] = page.match(/<script src="([^"]+entry-[^"]+)" defer><\/script>/);
   const script = readFileSync(join(folder, path), 'utf8');
   const cuts = Array.from({ length: PARTS - 1 }, (_, index) =>
-    script.indexOf('\n__d(function', ((index + 1) * script.length) / PARTS),
+    script.indexOf('\n__d(', ((index + 1) * script.length) / PARTS),
   );
   const tags = [0, ...cuts].map((start, index) => {
     const partPath = path.replace(/js$/, `${index}.js`);

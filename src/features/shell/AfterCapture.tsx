@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { startTransition, use, useEffect, useState, type ReactNode } from 'react';
 import { ShownLayersContext } from '@/components/layers/LayerStack';
+import { warmUp } from './warmUp';
 
 /** Lets the sheet be painted. */
 const AFTER_SHEET_MS = 50;
@@ -16,5 +17,6 @@ export function AfterCapture({ children }: { children: ReactNode }): ReactNode {
     const timer = setTimeout(() => startTransition(() => setIsTurn(true)), AFTER_SHEET_MS);
     return () => clearTimeout(timer);
   }, [isSheetDrawn, isTurn]);
+  useEffect(() => (isTurn ? warmUp() : undefined), [isTurn]);
   return isTurn && children;
 }

@@ -8,7 +8,6 @@ import { useNotebook } from '@/state/NotebookProvider';
 import { sweepPhotos } from '@/state/photoKeeping';
 import { useSpeechObstacle } from '@/state/useSpeechObstacle';
 import { installCaptureWidget } from '@/widgets/captureWidget';
-import { warmUp } from './warmUp';
 
 /** Long enough for the first capture to be over. */
 const SWEEP_AFTER_MS = 20_000;
@@ -27,7 +26,6 @@ export function Background(): null {
   useSpeechObstacle();
   useReminders();
   usePhotoRecovery();
-  useEffect(() => warmUp(), []);
   useEffect(() => onIconShortcut(() => router.navigate('/capture')), []);
   useEffect(() => {
     chore(installCaptureWidget);

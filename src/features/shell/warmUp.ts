@@ -13,7 +13,7 @@ const STEPS = [
   () => Swipeable,
   () => [useForm, zodResolver],
 ];
-const AFTER_LAUNCH_MS = 300;
+const AFTER_LAUNCH_MS = 400;
 const BETWEEN_STEPS_MS = 60;
 
 /** Evaluates the heavy libraries once the first screen is up, so that the first tap does not. Gives a way to stop. */
