@@ -101,12 +101,13 @@ for (const gap of [120, 300]) {
       await app.field('Gathering name').fill('Wedding');
       await bounceOn(app.button('Start'));
       await expect(app.heading('Gatherings')).toBeVisible();
-      for (const name of ['Ravi', 'Mei', 'Kai', 'Ana']) await app.capture(name, `Knows ${name}`);
+      const names = ['Ravi', 'Mei', 'Kai', 'Ana'];
+      for (const [index, name] of names.entries()) await app.capture(name, `Table ${index}`);
       await app.row('Wedding').click();
       await bounceOn(app.button('End gathering'));
       await app.dialog('Wedding has ended').getByRole('button', { name: 'Practise names' }).click();
       const choices = page.getByRole('group', { name: 'Names' }).getByRole('button');
-      const asked = (await app.text(/^Knows/).textContent()).split(' ')[1];
+      const asked = names[(await app.text(/^Table/).textContent()).split(' ')[1]];
       await bounceOn(choices.filter({ hasNotText: asked }).first());
       await expect(app.text(/hat’s \w+\.$/)).toBeVisible();
       await bounceOn(app.button('Next'));
